@@ -1,0 +1,18 @@
+import { Refusal } from '../refusal';
+import type { VariationDefinition } from './definition';
+import { RADIAL } from './radial';
+
+export type { Parameter, VariationDefinition } from './definition';
+
+export const VARIATIONS: Readonly<Record<string, VariationDefinition>> = { ...RADIAL };
+
+export const VARIATION_NAMES: readonly string[] = Object.keys(VARIATIONS);
+
+const KNOWN_NAMES = new Set(VARIATION_NAMES);
+
+export const isVariationName = (name: string): boolean => KNOWN_NAMES.has(name);
+
+export function variationNamed(name: string): VariationDefinition {
+  if (!isVariationName(name)) throw new Refusal(`There is no variation called "${name}".`);
+  return VARIATIONS[name];
+}
