@@ -29,6 +29,8 @@ export interface Parameter {
   min: number;
   max: number;
   whole: boolean;
+  /** What a .flame file means by leaving it out. */
+  absent: number;
 }
 
 export interface VariationDefinition<Key extends string = string> {
@@ -44,8 +46,13 @@ export interface VariationDefinition<Key extends string = string> {
   runsOnGpu: boolean;
 }
 
-export const real = (initial: number, min: number, max: number): Parameter => ({ initial, min, max, whole: false });
-export const whole = (initial: number, min: number, max: number): Parameter => ({ initial, min, max, whole: true });
+export function real(initial: number, min: number, max: number, absent: number = initial): Parameter {
+  return { initial, min, max, whole: false, absent };
+}
+
+export function whole(initial: number, min: number, max: number, absent: number = initial): Parameter {
+  return { ...real(initial, min, max, absent), whole: true };
+}
 
 export function variation<Key extends string = never>(
   definition: Pick<VariationDefinition<Key>, 'formula'> & Partial<VariationDefinition<Key>>,

@@ -1,10 +1,24 @@
 import { Refusal } from '../refusal';
+import { ANALYTIC } from './analytic';
+import { ANGULAR } from './angular';
+import { BLURS } from './blurs';
+import { CUTS } from './cuts';
 import type { VariationDefinition } from './definition';
 import { RADIAL } from './radial';
+import { ROOTS } from './roots';
+import { WAVES } from './waves';
 
 export type { Parameter, VariationDefinition } from './definition';
 
-export const VARIATIONS: Readonly<Record<string, VariationDefinition>> = { ...RADIAL };
+export const VARIATIONS: Readonly<Record<string, VariationDefinition>> = {
+  ...RADIAL,
+  ...ANGULAR,
+  ...ROOTS,
+  ...ANALYTIC,
+  ...WAVES,
+  ...CUTS,
+  ...BLURS,
+};
 
 export const VARIATION_NAMES: readonly string[] = Object.keys(VARIATIONS);
 
