@@ -1,0 +1,42 @@
+import { MotiView } from 'moti';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { MOTION } from '@/constants/theme';
+import { useTiming } from '@/hooks/use-timing';
+import { Text } from '../text';
+import { Overlay } from './overlay';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  onDismiss(): void;
+  /** They share the bottom line. */
+  buttons: ReactNode;
+  children?: ReactNode;
+}
+
+export function Dialog({ title, message, onDismiss, buttons, children }: DialogProps) {
+  const transition = useTiming(MOTION.dialog);
+  return (
+    <Overlay label={title} onDismiss={onDismiss}>
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1, justifyContent: 'center' }}>
+        <MotiView
+          from={{ opacity: 0, scale: 0.96 }}
+          animate={{ opacity: 1, scale: 1 }}
+          transition={transition}
+          style={{ alignSelf: 'center', width: '88%', maxWidth: 400, maxHeight: '85%' }}
+        >
+          <View className="shrink gap-4 rounded-xl bg-raised p-5">
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2">
+              <Text variant="heading">{title}</Text>
+              {message ? <Text tone="muted">{message}</Text> : null}
+              {children}
+            </ScrollView>
+            <View className="flex-row gap-2">{buttons}</View>
+          </View>
+        </MotiView>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}

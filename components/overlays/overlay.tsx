@@ -1,0 +1,48 @@
+import { OverlayContainer } from '@gluestack-ui/core/overlay/aria';
+import { FocusScope } from '@gluestack-ui/utils/aria';
+import { MotiView } from 'moti';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { MOTION } from '@/constants/theme';
+import { useDismissKey } from '@/hooks/use-dismiss-key';
+import { useTiming } from '@/hooks/use-timing';
+
+interface OverlayProps {
+  label: string;
+  /** The backdrop, Escape or Android's back button. */
+  onDismiss(): void;
+  /** Fades the backdrop out. */
+  leaving?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A layer over the whole app that holds the focus. It is a portal and no native modal, because iOS cannot present
+ * a picker, a share sheet or a second modal while one is closing. Its children see only the root's contexts.
+ */
+export function Overlay({ label, onDismiss, leaving, children }: OverlayProps) {
+  const transition = useTiming(MOTION.dialog);
+  useDismissKey(onDismiss);
+  return (
+    <OverlayContainer>
+      <FocusScope contain restoreFocus autoFocus>
+        <View role="dialog" aria-modal aria-label={label} className="flex-1" onAccessibilityEscape={onDismiss}>
+          <MotiView
+            from={{ opacity: 0 }}
+            animate={{ opacity: leaving ? 0 : 1 }}
+            transition={transition}
+            style={StyleSheet.absoluteFill}
+          >
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              className="flex-1 bg-black/60 web:cursor-default"
+              onPress={onDismiss}
+            />
+          </MotiView>
+          {children}
+        </View>
+      </FocusScope>
+    </OverlayContainer>
+  );
+}

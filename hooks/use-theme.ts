@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useColorScheme } from 'react-native';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { COLORS, type Colors, type Scheme } from '@/constants/theme';
+
+export type ThemeSetting = Scheme | 'system';
+
+interface ThemeState {
+  setting: ThemeSetting;
+  choose(setting: ThemeSetting): void;
+}
+
+export const useThemeSetting = create<ThemeState>()(
+  persist((set) => ({ setting: 'system', choose: (setting) => set({ setting }) }), {
+    name: 'theme',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function useScheme(): Scheme {
+  const setting = useThemeSetting((state) => state.setting);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return setting === 'system' ? system : setting;
+}
+
+/** For what takes no class names: icons, Skia and animated styles. */
+export const useColors = (): Colors => COLORS[useScheme()];
