@@ -32,6 +32,11 @@ export const ANALYTIC = {
   exp: variation({ formula: ({ x, y, amount }) => fromPolar(amount * Math.exp(x), y) }),
   exponential: variation({ formula: ({ x, y, amount }) => fromPolar(amount * Math.exp(x - 1), Math.PI * y) }),
   log: variation({ formula: ({ x, y, amount }) => scaled(amount, Math.log(x * x + y * y) / 2, Math.atan2(y, x)) }),
+  log_apo: variation({
+    params: { base: real(Math.E, 1.5, 10) },
+    formula: ({ x, y, amount }, { base }) =>
+      scaled(amount, Math.log(x * x + y * y) / (2 * Math.log(base)), Math.atan2(y, x)),
+  }),
   sin: variation({ formula: ({ x, y, amount }) => sine(amount, x, y) }),
   cos: variation({ formula: ({ x, y, amount }) => cosine(amount, x, y) }),
   cosine: variation({ formula: ({ x, y, amount }) => cosine(amount, Math.PI * x, y) }),

@@ -102,6 +102,7 @@ export const ANGULAR = {
       return { x: amount * moved.x + centerX, y: amount * moved.y - centerY };
     },
   }),
+  unpolar: variation({ formula: ({ x, y, amount }) => swapped(fromPolar((amount / TAU) * Math.exp(y), x)) }),
 };
 
 /** r·sin(θ + r) and r·cos(θ − r), expanded so that θ itself is not needed. */

@@ -5,10 +5,11 @@ import { bellCurve, EPSILON, fromPolar, radiusOf, rotated, scaled, squared, TAU 
 const gaussianSpot = ({ amount, random }: FormulaInput): Point => fromPolar(amount * bellCurve(random), TAU * random());
 
 export const BLURS = {
-  blur: variation({ formula: ({ amount, random }) => fromPolar(amount * random(), TAU * random()) }),
-  gaussian_blur: variation({ formula: (input) => gaussianSpot(input) }),
+  blur: variation({ displaces: true, formula: ({ amount, random }) => fromPolar(amount * random(), TAU * random()) }),
+  gaussian_blur: variation({ displaces: true, formula: (input) => gaussianSpot(input) }),
   pre_blur: variation({ stage: 'pre', displaces: true, formula: (input) => ({ ...gaussianSpot(input), z: 0 }) }),
   noise: variation({
+    displaces: true,
     formula({ x, y, amount, random }) {
       const factors = fromPolar(amount * random(), TAU * random());
       return { x: x * factors.x, y: y * factors.y };
@@ -25,6 +26,7 @@ export const BLURS = {
     },
   }),
   pie: variation({
+    displaces: true,
     params: { slices: whole(6, 2, 16), rotation: real(0, -Math.PI, Math.PI), thickness: real(0.5, 0, 1) },
     formula({ amount, random }, { slices, rotation, thickness }) {
       const slice = Math.trunc(random() * slices + 0.5);
@@ -32,7 +34,10 @@ export const BLURS = {
       return fromPolar(amount * random(), angle);
     },
   }),
-  square: variation({ formula: ({ amount, random }) => scaled(amount, random() - 0.5, random() - 0.5) }),
+  square: variation({
+    displaces: true,
+    formula: ({ amount, random }) => scaled(amount, random() - 0.5, random() - 0.5),
+  }),
   arch: variation({
     formula({ amount, random }) {
       const angle = amount * Math.PI * random();
@@ -63,6 +68,37 @@ export const BLURS = {
     formula({ x, y, amount, random }, { height, width }) {
       const r = radiusOf(x, y);
       return scaled(amount, height * squared(Math.sin(r)) * random(), width * Math.cos(r) * random());
+    },
+  }),
+  blur_circle: variation({
+    displaces: true,
+    formula: ({ amount, random }) => fromPolar(amount * Math.sqrt(random()), TAU * random()),
+  }),
+  sineblur: variation({
+    displaces: true,
+    params: { power: real(1, 0.1, 5) },
+    formula: ({ amount, random }, { power }) =>
+      fromPolar((amount / Math.PI) * Math.acos(Math.min(1, 2 * Math.pow(1 - random(), power) - 1)), TAU * random()),
+  }),
+  blur_linear: variation({
+    params: { length: real(0.3, 0, 2, 0), angle: real(0, -Math.PI, Math.PI) },
+    formula({ x, y, amount, random }, { length, angle }) {
+      const step = fromPolar(length * random(), angle);
+      return scaled(amount, x + step.x, y + step.y);
+    },
+  }),
+  blur_zoom: variation({
+    params: { length: real(0.3, -1, 1, 0), x: real(0, -2, 2), y: real(0, -2, 2) },
+    formula({ x, y, amount, random }, p) {
+      const growth = p.length * random();
+      return scaled(amount, x + (x - p.x) * growth, y + (y + p.y) * growth);
+    },
+  }),
+  blur_pixelize: variation({
+    params: { size: real(0.1, 0.01, 1), scale: real(1, 0, 2) },
+    formula({ x, y, amount, random }, { size, scale }) {
+      const inCell = (at: number): number => Math.floor(at / size) + 0.5 + scale * (random() - 0.5);
+      return scaled(amount * size, inCell(x), inCell(y));
     },
   }),
 };

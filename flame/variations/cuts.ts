@@ -1,6 +1,6 @@
 /** Variations that cut the plane into pieces and move each one. */
-import { real, variation, type FormulaInput, type Point } from './definition';
-import { EPSILON, scaled, wrapped } from './geometry';
+import { real, variation, whole, type FormulaInput, type Point } from './definition';
+import { EPSILON, radiusOf, scaled, wrapped } from './geometry';
 
 export const CUTS = {
   bent: variation({ formula: ({ x, y, amount }) => scaled(amount, x < 0 ? 2 * x : x, y < 0 ? y / 2 : y) }),
@@ -56,6 +56,48 @@ export const CUTS = {
       return scaled(amount, x - offset * space, y + offset * offset * warp);
     },
   }),
+  boarders2: variation({
+    params: { c: real(0.5, 0, 1), left: real(0.5, 0, 1), right: real(0.5, 0, 1) },
+    formula: (input, { c, left, right }) =>
+      bordered(input, Math.abs(c), Math.abs(c * left), Math.abs(c) + Math.abs(c * right)),
+  }),
+  bi_linear: variation({ formula: ({ x, y, amount }) => scaled(amount, y, x) }),
+  crop: variation({
+    params: {
+      left: real(-1, -3, 0),
+      top: real(-1, -3, 0),
+      right: real(1, 0, 3),
+      bottom: real(1, 0, 3),
+      scatter_area: real(0, -1, 1),
+      zero: whole(0, 0, 1),
+    },
+    formula({ x, y, amount, random }, { left, top, right, bottom, scatter_area, zero }) {
+      const isBeyond = (at: number, one: number, other: number): boolean => (at - one) * (at - other) > 0;
+      const cropped = (at: number, one: number, other: number): number => {
+        const low = Math.min(one, other);
+        const high = Math.max(one, other);
+        const inset = ((high - low) / 2) * withinOne(scatter_area) * random();
+        return at < low ? low + inset : at > high ? high - inset : at;
+      };
+      const dropped = zero !== 0 && (isBeyond(x, left, right) || isBeyond(y, top, bottom));
+      return scaled(dropped ? 0 : amount, cropped(x, left, right), cropped(y, top, bottom));
+    },
+  }),
+  circlecrop: variation({
+    params: {
+      radius: real(1, 0.1, 3),
+      x: real(0, -2, 2),
+      y: real(0, -2, 2),
+      scatter_area: real(0, -1, 1),
+      zero: whole(0, 0, 1, 1),
+    },
+    formula({ x, y, amount, random }, p) {
+      const r = radiusOf(x - p.x, y - p.y);
+      const rim = p.radius + (withinOne(p.scatter_area) * random()) / 2;
+      const factor = r > p.radius ? (amount * rim) / r : amount;
+      return scaled(r > p.radius && p.zero !== 0 ? 0 : 1, factor * (x - p.x) + p.x, factor * (y - p.y) + p.y);
+    },
+  }),
 };
 
 /** Shrinks each unit square about its centre, and sends a share of its points outwards to frame it. */
@@ -64,4 +106,8 @@ function bordered({ x, y, amount, random }: FormulaInput, shrink: number, border
   const v = y - Math.floor(y + 0.5);
   const push = random() < share ? border / (Math.max(Math.abs(u), Math.abs(v)) + EPSILON) : 0;
   return scaled(amount, x + u * (shrink + push - 1), y + v * (shrink + push - 1));
+}
+
+function withinOne(value: number): number {
+  return Math.max(-1, Math.min(1, value));
 }

@@ -6,9 +6,12 @@ import { CUTS } from './cuts';
 import type { VariationDefinition } from './definition';
 import { RADIAL } from './radial';
 import { ROOTS } from './roots';
+import { SPATIAL } from './spatial';
+import { TILINGS } from './tilings';
 import { WAVES } from './waves';
 
 export type { Parameter, VariationDefinition } from './definition';
+export { FLAM3_VARIATIONS } from './flam3-names';
 
 export const VARIATIONS: Readonly<Record<string, VariationDefinition>> = {
   ...RADIAL,
@@ -18,6 +21,8 @@ export const VARIATIONS: Readonly<Record<string, VariationDefinition>> = {
   ...WAVES,
   ...CUTS,
   ...BLURS,
+  ...TILINGS,
+  ...SPATIAL,
 };
 
 export const VARIATION_NAMES: readonly string[] = Object.keys(VARIATIONS);

@@ -91,6 +91,19 @@ export const RADIAL = {
     formula: ({ x, y, amount, random }, { eccentricity, holes }) =>
       scaled((amount * (random() - holes) * eccentricity) / (radiusOf(x, y) + eccentricity * x), x, y),
   }),
+  twoface: variation({ formula: ({ x, y, amount }) => scaled(x > 0 ? amount / (x * x + y * y) : amount, x, y) }),
+  epispiral: variation({
+    params: { n: whole(6, 1, 16), thickness: real(0, 0, 2), holes: real(1, -2, 2) },
+    formula({ x, y, amount, random }, { n, thickness, holes }) {
+      const reach = (thickness === 0 ? 1 : thickness * random()) / Math.cos(n * Math.atan2(y, x)) - holes;
+      return scaled((amount * reach) / radiusOf(x, y), x, y);
+    },
+  }),
+  epispiral_wf: variation({
+    params: { waves: whole(4, 1, 16) },
+    formula: ({ x, y, amount }, { waves }) =>
+      scaled(amount / (2 * Math.cos(waves * Math.atan2(x, y)) * radiusOf(x, y)), x, y),
+  }),
 };
 
 function ringRadius(r: number, spacing: number): number {

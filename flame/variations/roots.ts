@@ -43,10 +43,33 @@ export const ROOTS = {
     params: { beta: real(0.6, -Math.PI, Math.PI, 0) },
     formula: (input, { beta }) => complexPower(input, (1 + Math.cos(beta)) / 2, Math.sin(beta) / 2, 0),
   }),
+  julian2: variation({
+    params: {
+      ...JULIA_PARAMS,
+      a: real(1, -2, 2),
+      b: real(0, -2, 2),
+      c: real(0, -2, 2),
+      d: real(1, -2, 2),
+      e: real(0, -2, 2),
+      f: real(0, -2, 2),
+    },
+    formula(input, { power, dist, a, b, c, d, e, f }) {
+      const moved = { ...input, x: a * input.x + b * input.y + e, y: c * input.x + d * input.y + f };
+      return fromPolar(rootRadius(moved, power, dist), rootAngle(moved, power));
+    },
+  }),
+  glynnia: variation({
+    formula({ x, y, amount, random }) {
+      const r = radiusOf(x, y);
+      const root = squareRoot(x, y);
+      const across = r < 1 ? -root.x : root.x;
+      return random() < 0.5 ? scaled(amount / r, across, root.y) : scaled(amount, across, -root.y);
+    },
+  }),
 };
 
 /** The principal square root. Its larger part is found first, so that nothing cancels. */
-export function squareRoot(x: number, y: number): Point {
+function squareRoot(x: number, y: number): Point {
   const larger = Math.sqrt((radiusOf(x, y) + Math.abs(x)) / 2);
   const smaller = y / (2 * larger);
   return x >= 0 ? { x: larger, y: smaller } : { x: Math.abs(smaller), y: y < 0 ? -larger : larger };
