@@ -1,8 +1,9 @@
+import { inThreeDimensions } from '../edits';
 import type { Fractal, Layer, SubFlameRef } from '../schema';
 import { interpolateMatrix } from './matrices';
 import { mix } from './numbers';
 import { interpolatePalette } from './palettes';
-import { interpolateTransforms, transformsClash, withDistinctIds, type Moment } from './transforms';
+import { interpolateTransforms, transformsClash, withDistinctIds } from './transforms';
 import type { Side } from './variations';
 import { interpolateCamera, interpolateRender } from './view';
 
@@ -14,14 +15,13 @@ interface Between extends Record<Side, Fractal> {
   rule: ClashRule;
 }
 
-const dimensionOf = ({ from, to }: Between): Moment['dimension'] => (from.dimension === '3D' ? '3D' : to.dimension);
 const shownOpacity = ({ visible, opacity }: Layer): number => (visible ? opacity : 0);
 
 function interpolateSubFlame(from: SubFlameRef, to: SubFlameRef, between: Between): SubFlameRef {
   const { t, rule } = between;
   return {
     ...from,
-    matrix: interpolateMatrix(from.matrix, to.matrix, t, dimensionOf(between)),
+    matrix: interpolateMatrix(from.matrix, to.matrix, t),
     ...(from.embedded && to.embedded && { embedded: fractalBetween(from.embedded, to.embedded, t, rule) }),
   };
 }
@@ -29,20 +29,19 @@ function interpolateSubFlame(from: SubFlameRef, to: SubFlameRef, between: Betwee
 /** Both layers draw transforms, or both the same sub-flame. */
 function interpolateLayer(from: Layer, to: Layer, side: Side, between: Between): Layer {
   const { t } = between;
-  const dimension = dimensionOf(between);
   const visible = from.visible || to.visible;
   return {
     ...from,
     visible,
     opacity: visible ? mix(shownOpacity(from), shownOpacity(to), t) : from.opacity,
     blend: { from, to }[side].blend,
-    placement: interpolateMatrix(from.placement, to.placement, t, dimension),
+    placement: interpolateMatrix(from.placement, to.placement, t),
     palette:
       (from.palette ?? to.palette) &&
       interpolatePalette(from.palette ?? between.from.palette, to.palette ?? between.to.palette, t),
     ...(from.subFlameRef && to.subFlameRef
       ? { subFlameRef: interpolateSubFlame(from.subFlameRef, to.subFlameRef, between) }
-      : interpolateTransforms(from, to, { t, side, dimension })),
+      : interpolateTransforms(from, to, { t, side })),
   };
 }
 
@@ -62,6 +61,7 @@ function layersBetween(from: Layer, to: Layer, between: Between): Layer[] {
 
 /** The layers and transforms that it gives are the same for every `t`, under the cross-fade rule. */
 export function fractalBetween(from: Fractal, to: Fractal, t: number, rule: ClashRule): Fractal {
+  if (from.dimension !== to.dimension) return fractalBetween(inThreeDimensions(from), inThreeDimensions(to), t, rule);
   const between = { from, to, t, rule };
   const layerOf = (own: Fractal, other: Fractal, index: number): Layer =>
     own.layers[index] ?? { ...other.layers[index], opacity: 0 };
@@ -70,9 +70,8 @@ export function fractalBetween(from: Fractal, to: Fractal, t: number, rule: Clas
   );
   return {
     ...from,
-    dimension: dimensionOf(between),
     layers: withDistinctIds(layers.flat()),
-    camera: interpolateCamera(from, to, t),
+    camera: interpolateCamera(from.camera, to.camera, t),
     palette: interpolatePalette(from.palette, to.palette, t),
     render: interpolateRender(from.render, to.render, t),
   };

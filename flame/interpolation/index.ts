@@ -22,6 +22,10 @@ export function interpolateDocument(from: Fractal, to: Fractal, t: number): Frac
   return t >= 1 ? to : withinLimits(fractalBetween(from, to, t, 'nearer'));
 }
 
+/** Several steps of one morph, all with the same layers and transforms, even at the ends: what motion blur needs. */
+export const interpolateAlike = (from: Fractal, to: Fractal, steps: number[]): Fractal[] =>
+  steps.map((t) => fractalBetween(from, to, t, 'cross-fade'));
+
 function strongest(variations: Variation[]): Variation[] {
   const kept = [...variations].sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount)).slice(0, LIMITS.variations.max);
   return variations.filter((variation) => kept.includes(variation));

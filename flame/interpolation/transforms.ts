@@ -1,18 +1,15 @@
 import { newVariation } from '../defaults';
-import { identity } from '../matrix';
-import type { Dimension, Layer, Transform } from '../schema';
+import { matrixAt, resetMatrix } from '../edits';
+import type { Layer, Transform } from '../schema';
 import { interpolateMatrix } from './matrices';
 import { mixFields, mixShares } from './numbers';
 import { interpolateVariations, variationsClash, type Side } from './variations';
 
 /** Where between two keyframes a blend is taken, and which of them gives what cannot blend. */
-export interface Moment {
+interface Moment {
   t: number;
   side: Side;
-  dimension: Dimension;
 }
-
-const NO_CHANGE = identity('2D');
 
 /** Gives a later item that repeats an id one of its own, the same at every moment. */
 export function withDistinctIds<Item extends { id: string }>(items: Item[]): Item[] {
@@ -39,7 +36,7 @@ function padded(transforms: Transform[], other: Transform[]): Transform[] {
 }
 
 function identityLike({ post: _post, ...final }: Transform): Transform {
-  return { ...final, affine: NO_CHANGE, colorSpeed: 0, variations: [newVariation('linear')] };
+  return { ...final, affine: resetMatrix(final.affine), colorSpeed: 0, variations: [newVariation('linear')] };
 }
 
 function finalsOf({ finalTransform: from }: Layer, { finalTransform: to }: Layer): [Transform, Transform] | null {
@@ -47,13 +44,13 @@ function finalsOf({ finalTransform: from }: Layer, { finalTransform: to }: Layer
   return to && [identityLike(to), to];
 }
 
-function interpolateTransform(from: Transform, to: Transform, { t, side, dimension }: Moment): Transform {
+function interpolateTransform(from: Transform, to: Transform, { t, side }: Moment): Transform {
   return {
     id: from.id,
     ...mixFields(from, to, t, ['weight', 'color', 'colorSpeed', 'opacity']),
-    affine: interpolateMatrix(from.affine, to.affine, t, dimension),
+    affine: interpolateMatrix(from.affine, to.affine, t),
     ...((from.post || to.post) && {
-      post: interpolateMatrix(from.post ?? NO_CHANGE, to.post ?? NO_CHANGE, t, dimension),
+      post: interpolateMatrix(matrixAt(from, 'post'), matrixAt(to, 'post'), t),
     }),
     variations: interpolateVariations(from.variations, to.variations, t, side),
     rotates: from.rotates,

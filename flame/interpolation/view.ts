@@ -1,15 +1,8 @@
 import { formatColor, parseColor } from '../color';
-import type { Camera, Fractal, RenderSettings } from '../schema';
+import type { Camera, RenderSettings } from '../schema';
 import { mix, mixDegrees, mixFields, mixGeometric, mixLists } from './numbers';
 
-/** The camera that shows a fractal the same way once it is taken as 3D. */
-const cameraInSpace = ({ camera, dimension }: Fractal): Camera =>
-  dimension === '3D' ? camera : { ...camera, centerZ: 0, yaw: 0, pitch: 0, perspective: 0 };
-
-export function interpolateCamera(fromFractal: Fractal, toFractal: Fractal, t: number): Camera {
-  const [from, to] = [fromFractal, toFractal].map((fractal) =>
-    fromFractal.dimension === toFractal.dimension ? fractal.camera : cameraInSpace(fractal),
-  );
+export function interpolateCamera(from: Camera, to: Camera, t: number): Camera {
   // The centre keeps pace with the view's width. At a steady pace, a deep zoom would lose its target on the way.
   const widening = Math.log(from.scale / to.scale);
   const travelled = widening === 0 ? t : Math.expm1(widening * t) / Math.expm1(widening);
