@@ -27,5 +27,6 @@ export { attempt, messageOf, showError, showNotice, showSuccess } from './overla
 export { Picture } from './picture';
 export { Grid, PictureTile, ScrollingGrid } from './picture-grid';
 export { ControlProviders } from './providers';
+export { SavePill } from './save-pill';
 export { Badge, Banner, ProgressBar, StatusPill, type StatusTone } from './status';
 export { Text, type Tone } from './text';

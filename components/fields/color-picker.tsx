@@ -2,20 +2,27 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { FONTS } from '@/constants/theme';
+import { formatColor, parseColor } from '@/flame/color';
+import { hsvToRgb, rgbToHsv, type Hsv } from '@/flame/hsv';
 import { Row } from '../layout/row';
 import { showError } from '../overlays/toasts';
-import { hexToHsv, hsvToHex, type Hsv } from './hsv';
 import { Input } from './input';
 import { Slider } from './slider';
 import { FIELD_FRAME } from './text-field';
 import { useEntry } from './use-entry';
 import type { ValueCallbacks } from './use-scrub';
 
+/** `scale` turns a channel into the number shown. */
 const CHANNELS = [
-  { key: 'hue', label: 'Hue', max: 360, stops: 7 },
-  { key: 'saturation', label: 'Saturation', max: 100, stops: 2 },
-  { key: 'value', label: 'Lightness', max: 100, stops: 2 },
-] as const;
+  { label: 'Hue', max: 360, scale: 1, stops: 7 },
+  { label: 'Saturation', max: 100, scale: 100, stops: 2 },
+  { label: 'Lightness', max: 100, scale: 100, stops: 2 },
+];
+
+const hexToHsv = (hex: string): Hsv => rgbToHsv(parseColor(hex));
+const hsvToHex = (hsv: Hsv): string => formatColor(hsvToRgb(hsv));
+const withChannel = (hsv: Hsv, channel: number, shown: number): Hsv =>
+  hsv.map((old, index) => (index === channel ? shown / CHANNELS[channel].scale : old)) as Hsv;
 
 interface ColorPickerProps extends ValueCallbacks<string> {
   /** `#rrggbb`. Two more digits of alpha are kept as they are. */
@@ -32,8 +39,8 @@ export function ColorPicker({ value, onChange, onCommit }: ColorPickerProps) {
   const [last, setLast] = useState(() => hexToHsv(rgb));
   const hsv = hsvToHex(last) === rgb ? last : hexToHsv(rgb);
 
-  const send = (key: keyof Hsv, callback?: (color: string) => void) => (amount: number) => {
-    const next = { ...hsv, [key]: amount };
+  const send = (channel: number, callback?: (color: string) => void) => (amount: number) => {
+    const next = withChannel(hsv, channel, amount);
     setLast(next);
     callback?.(hsvToHex(next) + alpha);
   };
@@ -46,18 +53,20 @@ export function ColorPicker({ value, onChange, onCommit }: ColorPickerProps) {
 
   return (
     <View className="gap-1.5">
-      {CHANNELS.map(({ key, label, max, stops }) => {
-        const base = key === 'hue' ? { hue: 0, saturation: 100, value: 100 } : hsv;
+      {CHANNELS.map(({ label, max, scale, stops }, channel) => {
+        const base: Hsv = channel === 0 ? [0, 1, 1] : hsv;
         return (
           <Slider
-            key={key}
+            key={label}
             whole
             label={label}
-            value={Math.round(hsv[key])}
+            value={Math.round(hsv[channel] * scale)}
             range={{ min: 0, max }}
-            gradient={Array.from({ length: stops }, (_, i) => hsvToHex({ ...base, [key]: (max * i) / (stops - 1) }))}
-            onChange={send(key, onChange)}
-            onCommit={send(key, onCommit)}
+            gradient={Array.from({ length: stops }, (_, i) =>
+              hsvToHex(withChannel(base, channel, (max * i) / (stops - 1))),
+            )}
+            onChange={send(channel, onChange)}
+            onCommit={send(channel, onCommit)}
           />
         );
       })}

@@ -79,7 +79,14 @@ export function NumberField(props: NumberFieldProps) {
         label={label}
         readOnly={disabled}
         keyboardType={keyboardFor(limits)}
-        style={{ flex: 1, textAlign: 'center', fontFamily: FONTS.medium, fontSize: 13, fontVariant: ['tabular-nums'] }}
+        style={{
+          flex: 1,
+          position: 'relative',
+          textAlign: 'center',
+          fontFamily: FONTS.medium,
+          fontSize: 13,
+          fontVariant: ['tabular-nums'],
+        }}
         {...inputProps}
         {...(dragged !== undefined && { value: formatNumber(dragged) })}
       />
@@ -89,6 +96,8 @@ export function NumberField(props: NumberFieldProps) {
           collapsable={false}
           pointerEvents={focused ? 'none' : 'auto'}
           className="absolute inset-0 web:cursor-ew-resize"
+          // A browser follows a tap with a click, which would take the new focus away again.
+          onTouchEnd={(event) => event.cancelable && event.preventDefault()}
         />
       </GestureDetector>
     </View>

@@ -8,7 +8,7 @@ import { Text } from '../text';
 import { Input, type InputProps } from './input';
 
 export const FIELD_FRAME =
-  'rounded-lg bg-well web:focus-within:ring-2 web:focus-within:ring-inset web:focus-within:ring-muted';
+  'rounded-lg bg-well web:focus-within:ring-1 web:focus-within:ring-inset web:focus-within:ring-muted';
 
 interface TextFieldProps extends InputProps {
   error?: string;

@@ -26,6 +26,7 @@ export function useEntry(shown: string, onEnter: (text: string) => void) {
       autoCorrect: false,
       autoCapitalize: 'none',
       enterKeyHint: 'done',
+      onSubmitEditing: enter,
       onFocus: () => setFocused(true),
       onChangeText(text: string) {
         typed.current = text;
