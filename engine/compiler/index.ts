@@ -1,0 +1,17 @@
+import { KernelSource } from './kernel-source';
+import { toJavaScript } from './to-javascript';
+import { toWasmText } from './to-wasm';
+
+export interface CompiledKernels {
+  wasmText: string;
+  javascript: string;
+}
+
+/** `bundle` is kernels/index.ts with its imports resolved and its types stripped. */
+export function compileKernels(bundle: string): CompiledKernels {
+  const source = new KernelSource(bundle);
+  return {
+    wasmText: toWasmText(source.module(() => false)),
+    javascript: toJavaScript(source.module(() => true)),
+  };
+}
