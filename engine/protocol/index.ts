@@ -1,6 +1,7 @@
 import type { Client } from './channel';
 import type { RenderMethods } from './render';
 
+export * from './bridge';
 export * from './channel';
 export * from './render';
 

@@ -1,0 +1,27 @@
+import { constants } from 'node:os';
+import { startLocalEngine } from '@/engine/hosts/node/engine';
+import { nodePlatform } from '@/engine/hosts/node/platform';
+import { HELP, parseOptions } from './options';
+import { render } from './render';
+import { notify } from './report';
+
+async function main(): Promise<void> {
+  const options = parseOptions(process.argv.slice(2));
+  if (!options) return console.log(HELP);
+  const { engine } = startLocalEngine(nodePlatform(__dirname));
+  // The workers start up while the input is read.
+  await engine.call('configure', { threads: options.threads });
+  await render(engine, options);
+}
+
+// A signal's default action would skip the exit hook that removes a partial file.
+for (const signal of ['SIGINT', 'SIGTERM'] as const)
+  process.on(signal, () => process.exit(128 + constants.signals[signal]));
+
+main().then(
+  () => process.exit(0),
+  (error: Error) => {
+    notify(error.message);
+    process.exit(1);
+  },
+);

@@ -1,0 +1,34 @@
+import { extname } from 'node:path';
+import { EMPTINESS_MESSAGES, type Engine } from '@/engine/protocol';
+import { Refusal } from '@/flame/refusal';
+import type { Fractal } from '@/flame/schema';
+import { readInput } from './input';
+import type { Options } from './options';
+import { writeWhole } from './output';
+import { notify, progressPrinter } from './report';
+
+async function writePng(engine: Engine, fractal: Fractal, out: string): Promise<void> {
+  const printProgress = progressPrinter();
+  await writeWhole(out, async (append) => {
+    const onEvent = ({ progress, bytes }: { progress: number; bytes?: Uint8Array }): void => {
+      if (bytes) append(bytes);
+      printProgress(progress);
+    };
+    const { emptiness } = await engine.call('still', { fractal, embedDocument: true }, { onEvent });
+    if (emptiness) notify(EMPTINESS_MESSAGES[emptiness]);
+  });
+}
+
+export async function render(engine: Engine, { source, out, settings }: Options): Promise<void> {
+  if (!('path' in source)) throw new Refusal('Give an INPUT file.');
+  const read = readInput(source.path);
+  const fractal = { ...read, render: { ...read.render, ...settings } };
+  switch (extname(out).toLowerCase()) {
+    case '.png':
+      return writePng(engine, fractal, out);
+    case '.json':
+      return writeWhole(out, (append) => append(JSON.stringify(fractal, null, 2)));
+    default:
+      throw new Refusal(`--out must end in .png or .json, not "${out}".`);
+  }
+}

@@ -1,0 +1,36 @@
+import type { Platform } from '../platform';
+import type { EngineMethods, Handlers } from '../protocol';
+import { PRIORITY } from '../render/pool';
+import { PoolKeeper } from '../render/pool-keeper';
+import { PoolRenderer } from '../render/pool-renderer';
+import type { JobContext } from './context';
+import { estimateJob } from './estimate';
+import { previewJobs } from './preview';
+import { stillJob } from './still';
+import { thumbnailJob } from './thumbnail';
+
+export function createContext(platform: Platform): JobContext {
+  const keeper = new PoolKeeper(platform);
+  return {
+    platform,
+    keeper,
+    renderer: new PoolRenderer(keeper, PRIORITY.image),
+    exportRenderer: new PoolRenderer(keeper, PRIORITY.export),
+  };
+}
+
+/** The whole engine, the same in every host. */
+export function engineHandlers(context: JobContext): Handlers<EngineMethods> {
+  const { keeper, platform } = context;
+  return {
+    async configure({ threads }) {
+      if (threads !== undefined) keeper.setThreads(threads);
+      keeper.start();
+      return { threads: keeper.threads, cores: platform.cores, simd: 'wasm' in (await keeper.code) };
+    },
+    ...previewJobs(context),
+    thumbnail: thumbnailJob(context),
+    estimateStill: estimateJob(context),
+    still: stillJob(context),
+  };
+}

@@ -1,0 +1,19 @@
+import type { Port } from './protocol';
+
+/** Built by scripts/build-engine.mjs from hosts/<host>/<name>.ts. */
+export type WorkerName = 'render-worker';
+
+export interface WorkerHandle<Sent, Received> extends Port<Sent, Received> {
+  terminate(): void;
+}
+
+/** What a host gives the engine. */
+export interface Platform {
+  cores: number;
+  /** False behind the phone's bridge, which carries only strings. */
+  carriesBytes: boolean;
+  startWorker<Sent, Received>(name: WorkerName, onDeath: (reason: string) => void): WorkerHandle<Sent, Received>;
+  /** Null where WebAssembly or its SIMD is switched off. */
+  compileWasmKernels(): Promise<WebAssembly.Module | null>;
+  javascriptKernels(): string;
+}
