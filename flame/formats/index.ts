@@ -1,0 +1,6 @@
+export { writeJson } from './document';
+export { documentChunk } from './png';
+export { readFractals, type Imported, type PackEntry } from './read-fractals';
+export { readPalettes, type ImportedPalette } from './read-palettes';
+export type { Note } from './report';
+export { writeFlame } from './xml/write-flame';
