@@ -1,5 +1,6 @@
 import { extname } from 'node:path';
 import { EMPTINESS_MESSAGES, type Engine } from '@/engine/protocol';
+import { writeFlame, writeJson } from '@/flame/formats';
 import { Refusal } from '@/flame/refusal';
 import type { Fractal } from '@/flame/schema';
 import { readInput } from './input';
@@ -19,16 +20,25 @@ async function writePng(engine: Engine, fractal: Fractal, out: string): Promise<
   });
 }
 
+async function writeFlameFile(fractal: Fractal, out: string): Promise<void> {
+  const { text, report } = writeFlame(fractal);
+  await writeWhole(out, (append) => append(text));
+  report.forEach((note) => notify(note.text));
+}
+
 export async function render(engine: Engine, { source, out, settings }: Options): Promise<void> {
   if (!('path' in source)) throw new Refusal('Give an INPUT file.');
-  const read = readInput(source.path);
+  const read = await readInput(source.path, source.index);
   const fractal = { ...read, render: { ...read.render, ...settings } };
   switch (extname(out).toLowerCase()) {
     case '.png':
       return writePng(engine, fractal, out);
     case '.json':
-      return writeWhole(out, (append) => append(JSON.stringify(fractal, null, 2)));
+      return writeWhole(out, (append) => append(writeJson(fractal)));
+    case '.flame':
+    case '.flam3':
+      return writeFlameFile(fractal, out);
     default:
-      throw new Refusal(`--out must end in .png or .json, not "${out}".`);
+      throw new Refusal(`--out must end in .png, .json or .flame, not "${out}".`);
   }
 }

@@ -1,3 +1,4 @@
+import { documentChunk } from '@/flame/formats';
 import { PngWriter } from '../png/writer';
 import {
   DEFAULT_MEMORY_BUDGET,
@@ -43,7 +44,7 @@ export const stillJob =
       const writer = new PngWriter();
       const parts: (Emptiness | null)[] = [];
       try {
-        await write(writer.start(image, hasAlpha));
+        await write(writer.start(image, hasAlpha, request.embedDocument ? [documentChunk(fractal)] : []));
         const rendering = { team, strips, signal, open: openCpuHistogram, onSamples: progress.add };
         for await (const { pixels, emptiness } of drawStrips(image, rendering)) {
           for await (const band of encodeBands(team, pixels, width, hasAlpha)) {

@@ -3,7 +3,7 @@ import { strToU8, Unzlib, zlibSync } from 'fflate';
 import { Refusal } from '../refusal';
 import { fractalSchema, parseRecord, type Fractal } from '../schema';
 import { embedSubFlames } from '../sub-flames';
-import { checkFileSize } from './file-size';
+import { checkFileSize } from './file-source';
 
 /** Marks the document inside other formats. */
 export const DOCUMENT_KEYWORD = 'fractal-art-creator';

@@ -1,4 +1,5 @@
 export { writeJson } from './document';
+export { bytesToImport, titleOf } from './file-source';
 export { documentChunk } from './png';
 export { readFractals, type Imported, type PackEntry } from './read-fractals';
 export { readPalettes, type ImportedPalette } from './read-palettes';

@@ -3,12 +3,12 @@ import { strFromU8, strToU8 } from 'fflate';
 import { Refusal } from '../refusal';
 import type { Fractal } from '../schema';
 import { DOCUMENT_KEYWORD, inflateText, packDocument } from './document';
+import { PNG_START_BYTES } from './file-source';
 
-const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
+const SIGNATURE_LENGTH = 8;
 /** flam3 and Fractorium store their .flame text under these. */
 const FLAME_KEYWORDS = ['flam3_genome', 'ember_genome'];
-
-export const isPng = (bytes: Uint8Array): boolean => SIGNATURE.every((byte, index) => bytes[index] === byte);
+const NO_FRACTAL = 'This PNG holds no fractal. It was left out, or removed by an app that saved the picture again.';
 
 /** Belongs before the pixels, so that a reader needs only the start of a large file. */
 export function documentChunk(fractal: Fractal): { type: string; data: Uint8Array } {
@@ -32,15 +32,11 @@ function chunkText(type: string, body: Uint8Array): string {
 /** The JSON or .flame text that a PNG carries. */
 export function textInPng(png: Uint8Array): string {
   const view = new DataView(png.buffer, png.byteOffset, png.length);
-  for (let at = SIGNATURE.length; at + 12 <= png.length;) {
+  for (let at = SIGNATURE_LENGTH; at + 12 <= png.length;) {
     const end = at + 8 + view.getUint32(at);
     if (end + 4 > png.length) break;
     const type = strFromU8(png.subarray(at + 4, at + 8), true);
-    if (type === 'IEND') {
-      throw new Refusal(
-        'This PNG holds no fractal. It was left out, or removed by an app that saved the picture again.',
-      );
-    }
+    if (type === 'IEND') throw new Refusal(NO_FRACTAL);
     if (['iTXt', 'zTXt', 'tEXt'].includes(type)) {
       const [keyword] = strFromU8(png.subarray(at + 8, Math.min(end, at + 88)), true).split('\0');
       if (keyword === DOCUMENT_KEYWORD || FLAME_KEYWORDS.includes(keyword)) {
@@ -51,5 +47,5 @@ export function textInPng(png: Uint8Array): string {
     }
     at = end + 4;
   }
-  throw new Refusal('This PNG is cut short.');
+  throw new Refusal(png.length < PNG_START_BYTES ? 'This PNG is cut short.' : NO_FRACTAL);
 }

@@ -1,7 +1,8 @@
 import { Refusal } from '../refusal';
 import type { Fractal } from '../schema';
 import { readJson } from './document';
-import { isPng, textInPng } from './png';
+import { isPng } from './file-source';
+import { textInPng } from './png';
 import type { Note } from './report';
 import { textOf, unrecognized } from './text';
 import { readPack } from './xml/read-pack';

@@ -2,7 +2,7 @@ import { Refusal } from '../refusal';
 import { LIMITS } from '../schema';
 import { withSuffix } from '../edits';
 import type { Report } from './report';
-import { checkFileSize } from './file-size';
+import { checkFileSize } from './file-source';
 
 export function textOf(input: Uint8Array | string): string {
   checkFileSize(input.length);
