@@ -16,4 +16,6 @@ export interface Platform {
   /** Null where WebAssembly or its SIMD is switched off. */
   compileWasmKernels(): Promise<WebAssembly.Module | null>;
   javascriptKernels(): string;
+  /** Evaluates the video bundle. Only a browser has the codecs that it needs. */
+  loadVideo(): typeof import('./video');
 }

@@ -8,6 +8,7 @@ import { estimateJob } from './estimate';
 import { previewJobs } from './preview';
 import { stillJob } from './still';
 import { thumbnailJob } from './thumbnail';
+import { videoJobs } from './video';
 
 export function createContext(platform: Platform): JobContext {
   const keeper = new PoolKeeper(platform);
@@ -29,6 +30,7 @@ export function engineHandlers(context: JobContext): Handlers<EngineMethods> {
       return { threads: keeper.threads, cores: platform.cores, simd: 'wasm' in (await keeper.code) };
     },
     ...previewJobs(context),
+    ...videoJobs(context),
     thumbnail: thumbnailJob(context),
     estimateStill: estimateJob(context),
     still: stillJob(context),

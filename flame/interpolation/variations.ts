@@ -16,6 +16,7 @@ const PROBE_AFFINE = { a: 1, b: 0, c: 0.5, d: 0, e: 1, f: 0.5 };
 
 /** Whether it does nothing as its amount nears 0. One that replaces the point, or adds an offset of its own, does. */
 function fadesByAmount(variation: Variation): boolean {
+  if (variation.amount === 0) return true;
   const { formula, displaces } = variationNamed(variation.name);
   if (variation.stage !== 'main' && !displaces) return false;
   const params = paramsOf(variation);
@@ -30,15 +31,19 @@ function wholeParamsDiffer(from: Variation, to: Variation): boolean {
   return Object.entries(variationNamed(from.name).params).some(([key, { whole }]) => whole && a[key] !== b[key]);
 }
 
+/** One with amount 0 is switched off, which for some is far from any other amount, so it matches only its like. */
+const areAlike = (a: Variation, b: Variation): boolean =>
+  a.name === b.name && a.stage === b.stage && (a.amount === 0) === (b.amount === 0);
+
 /** Matches by name and stage, keeping each side's order within the stages where order matters. */
 function pairUp(from: Variation[], to: Variation[]): Pair[] {
   const pairs: Pair[] = from.map((variation) => ({ from: variation }));
   const nextPlace = { pre: 0, main: 0, post: 0 };
   for (const variation of to) {
-    const { name, stage } = variation;
+    const { stage } = variation;
     const first = stage === 'main' ? 0 : nextPlace[stage];
     let place = pairs.findIndex(
-      (pair, index) => index >= first && !pair.to && pair.from?.name === name && pair.from.stage === stage,
+      (pair, index) => index >= first && !pair.to && pair.from && areAlike(pair.from, variation),
     );
     if (place < 0) pairs.splice((place = stage === 'main' ? pairs.length : first), 0, {});
     pairs[place].to = variation;

@@ -209,11 +209,20 @@ describe('fractals', () => {
     ],
     ['a stage that replaces the point', layerOf([{}]), withVariation({ ...newVariation('swirl'), stage: 'pre' })],
     ['an offset that no amount scales', layerOf([{}]), withVariation(newVariation('lazysusan', 1, { x: 0.4 }))],
+    [
+      'such an offset switched off',
+      withVariation(newVariation('lazysusan', 0, { x: 0.4 })),
+      withVariation(newVariation('lazysusan', 1, { x: 0.4 })),
+    ],
     ['blend modes', layerOf([{}]), layerOf([{}], { blend: 'add' })],
     ['sub-flames', subFlame(blankFractal()), subFlame(blankFractal())],
   ])('layers that differ in %s cross-fade', (_, from, to) => {
     const [leaving, coming] = interpolate(fractalOf(from), fractalOf(to), 0.25).layers;
-    const essence = ({ blend, subFlameRef, transforms }) => [blend, subFlameRef, transforms[0]?.variations];
+    const essence = ({ blend, subFlameRef, transforms }) => [
+      blend,
+      subFlameRef,
+      transforms[0]?.variations.filter(({ amount }) => amount),
+    ];
     expect([leaving.opacity, coming.opacity]).toEqual([0.75, 0.25]);
     expect([leaving, coming].map(essence)).toEqual([from, to].map(essence));
     expect(interpolateDocument(fractalOf(from), fractalOf(to), 0.75).layers.map(essence)).toEqual([essence(to)]);

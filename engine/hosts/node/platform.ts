@@ -21,4 +21,7 @@ export const nodePlatform = (folder: string): Platform => ({
   },
   compileWasmKernels: async () => new WebAssembly.Module(readFileSync(join(folder, 'kernels.wasm'))),
   javascriptKernels: () => readFileSync(join(folder, 'kernels.txt'), 'utf8'),
+  loadVideo() {
+    throw new Error('Video needs a browser. The command writes PNG frames with --loop.');
+  },
 });

@@ -30,5 +30,6 @@ export function webPlatform(sources: EngineSources, carriesBytes: boolean): Plat
       return WebAssembly.compile(toByteArray(sources.wasmKernels) as BufferSource);
     },
     javascriptKernels: () => sources.javascriptKernels,
+    loadVideo: () => new Function(`${sources.video};return video`)(),
   };
 }

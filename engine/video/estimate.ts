@@ -1,0 +1,30 @@
+import { frameAt, frameCount } from '@/flame/animation';
+import type { Animation } from '@/flame/schema';
+import { drawFrames } from '../frames';
+import type { Renderer } from '../renderer';
+
+/** Samples in one frame of the longer trial. */
+const TRIAL_SAMPLES = 6e6;
+
+/** Times a frame on every worker at two qualities, which parts the cost of a frame from the cost of its samples. */
+export async function estimateSeconds(renderer: Renderer, animation: Animation, signal: AbortSignal): Promise<number> {
+  const { width, height } = animation;
+  const frames = frameCount(animation);
+  const end = renderer.threads;
+  const spread = (index: number) => frameAt(animation, Math.floor(((index + 0.5) / end) * frames));
+
+  async function secondsPerFrame(quality: number): Promise<number> {
+    const start = performance.now();
+    const run = drawFrames(renderer, { width, height, quality, first: 0, end, frameAt: spread }, signal);
+    while (!(await run.next()).done);
+    return (performance.now() - start) / 1000 / end;
+  }
+
+  const high = Math.min(animation.quality, TRIAL_SAMPLES / (width * height));
+  const low = high / 4;
+  // The first run also pays for memory that the workers then keep.
+  await secondsPerFrame(low);
+  const [atLow, atHigh] = [await secondsPerFrame(low), await secondsPerFrame(high)];
+  const perQuality = Math.max((atHigh - atLow) / (high - low), atHigh / high / 8);
+  return frames * (atHigh + perQuality * (animation.quality - high));
+}
