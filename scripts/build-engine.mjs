@@ -56,6 +56,8 @@ async function buildKernels() {
   const { wasmText, javascript } = compileKernels(source);
 
   const { default: binaryen } = await import('binaryen');
+  // Keeps the kernels' names for profilers.
+  binaryen.setDebugInfo(true);
   const module = binaryen.parseText(wasmText);
   module.setFeatures(binaryen.Features.SIMD128);
   if (!module.validate()) throw new Error('The kernels are not valid WebAssembly.');

@@ -82,7 +82,7 @@ export function intrinsics(arithmetic: Arithmetic): Record<string, Callable> {
       pure('toReals', 'reals', 'ints'),
       pure('bitsOf', 'ints', 'reals'),
       pure('fromBits', 'reals', 'ints'),
-      pure('isBelow', 'mask', 'ints', 'ints'),
+      pure('isAtMost', 'mask', 'ints', 'ints'),
       pure('laneBits', 'int', 'mask'),
       pure('countBits', 'int', 'int'),
       pure('pickLanes', 'ints', 'ints', 'ints'),

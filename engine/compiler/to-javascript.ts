@@ -43,8 +43,8 @@ function expression(operand: Operand, lane: number): string {
       return `Math.imul(${a},${b})`;
     case 'toInts':
       return `Math.abs(${a})<4194304?Math.round(${a})|0:-1073741824`;
-    case 'isBelow':
-      return `(${a}>>>0<${b}>>>0)|0`;
+    case 'isAtMost':
+      return `(${a}>>>0<=${b}>>>0)|0`;
     case 'laneBits':
       return LANES.map((index) => `${first(index)}<<${index}`).join('|');
     case 'countBits':

@@ -1,3 +1,4 @@
+import { CONSTANTS, CONSTANTS_BYTES, FIXED_BYTES } from '../kernels/layout';
 import type { KernelModule } from './kernel-source';
 import type { Block, Operand, Routine, Statement } from './routine';
 
@@ -7,7 +8,7 @@ const REAL_OPS = { '+': 'add', '-': 'sub', '*': 'mul', '/': 'div', negate: 'neg'
 const REAL_TESTS = { '<': 'lt', '<=': 'le', '>': 'gt', '>=': 'ge', '===': 'eq', '!==': 'ne' };
 const BIT_OPS = { '&': 'and', '|': 'or', '^': 'xor' };
 // pmin and pmax are single instructions, unlike min and max.
-const MATH = { abs: 'abs', floor: 'floor', ceil: 'ceil', trunc: 'trunc', sqrt: 'sqrt', min: 'pmin', max: 'pmax' };
+const MATH = { floor: 'floor', ceil: 'ceil', trunc: 'trunc', sqrt: 'sqrt', min: 'pmin', max: 'pmax' };
 
 const prefixed = (from: string, to: string, ops: Record<string, string>): Record<string, string> =>
   Object.fromEntries(Object.entries(ops).map(([op, instruction]) => [from + op, to + instruction]));
@@ -22,7 +23,7 @@ const INSTRUCTIONS: Record<string, string> = {
   ...prefixed('Math.', 'f32x4.', MATH),
   nearest: 'f32x4.nearest',
   toReals: 'f32x4.convert_i32x4_s',
-  isBelow: 'i32x4.lt_u',
+  isAtMost: 'i32x4.le_u',
   laneBits: 'i32x4.bitmask',
   countBits: 'i32.popcnt',
   pickLanes: 'i8x16.swizzle',
@@ -36,20 +37,39 @@ const MEMORY_INSTRUCTIONS: Record<string, string> = {
   ...prefixed('spread', 'v128.', { Real: 'load32_splat', Float: 'load32_splat' }),
 };
 
-const fourInts = (value: number): string =>
-  `(v128.const i32x4 ${Array(4)
-    .fill(value | 0)
-    .join(' ')})`;
+/**
+ * Vector constants are loaded from memory where they are used. V8 would otherwise rebuild each one from integer
+ * registers on every pass of a loop, at three instructions or more.
+ */
+const constantPool: number[] = [];
+
+function fourInts(value: number): string {
+  if (!constantPool.includes(value | 0)) constantPool.push(value | 0);
+  if (16 * constantPool.length > CONSTANTS_BYTES) throw new Error('The kernels need a larger CONSTANTS_BYTES.');
+  return `(v128.load offset=${CONSTANTS + 16 * constantPool.indexOf(value | 0)} (i32.const 0))`;
+}
 const fourReals = (value: number): string => fourInts(new Int32Array(Float32Array.of(value).buffer)[0]);
+
+function constantData(): string {
+  const bytes = new Uint8Array(Int32Array.from(constantPool.flatMap((value) => Array(4).fill(value))).buffer);
+  return `(data (i32.const ${CONSTANTS}) "${[...bytes].map((byte) => `\\${byte.toString(16).padStart(2, '0')}`).join('')}")`;
+}
+
+function reference({ id, op, immediates: [value] }: Operand): string {
+  if (op === 'reals constant') return fourReals(value);
+  if (op === 'ints constant') return fourInts(value);
+  return op === 'mask constant' ? fourInts(-value) : `(local.get $v${id})`;
+}
+
 const isConstant = ({ op, immediates }: Operand, value: number): boolean =>
   op.endsWith(' constant') && Object.is(immediates[0], value);
 
 /** Adding it leaves a small whole number in a float's low bits, which is far cheaper than a saturating conversion. */
-const ROUNDING_SHIFT = fourReals(1.5 * 2 ** 23);
+const ROUNDING_SHIFT = 1.5 * 2 ** 23;
 
 function expression(operand: Operand): string {
   const { op, immediates } = operand;
-  const args = operand.args.map(({ id }) => `(local.get $v${id})`);
+  const args = operand.args.map(reference);
   const [a, b, c] = args;
   if (op in INSTRUCTIONS) return `(${INSTRUCTIONS[op]} ${args.join(' ')})`;
   if (op in MEMORY_INSTRUCTIONS)
@@ -61,16 +81,12 @@ function expression(operand: Operand): string {
       return a;
     case 'int constant':
       return `(i32.const ${immediates[0] | 0})`;
-    case 'ints constant':
-      return fourInts(immediates[0]);
-    case 'mask constant':
-      return fourInts(-immediates[0]);
-    case 'reals constant':
-      return fourReals(immediates[0]);
+    case 'Math.abs':
+      return `(v128.and ${a} ${fourInts(0x7fffffff)})`;
     case 'mask ===':
       return `(i32x4.eq ${a} ${b})`;
     case 'toInts':
-      return `(i32x4.sub (f32x4.add ${a} ${ROUNDING_SHIFT}) ${ROUNDING_SHIFT})`;
+      return `(i32x4.sub (f32x4.add ${a} ${fourReals(ROUNDING_SHIFT)}) ${fourReals(ROUNDING_SHIFT)})`;
     case 'shuffle':
       return `(i8x16.shuffle ${immediates.flatMap((lane) => [0, 1, 2, 3].map((byte) => 4 * lane + byte)).join(' ')} ${a} ${b})`;
     case 'select by int':
@@ -89,11 +105,12 @@ function expression(operand: Operand): string {
 function statement(node: Statement): string {
   switch (node.type) {
     case 'define':
+      if (node.operand.kind !== 'int' && node.operand.op.endsWith(' constant')) return '';
       return `(local.set $v${node.operand.id} ${expression(node.operand)})`;
     case 'perform':
       return expression(node.operand);
     case 'assign':
-      return `(local.set $v${node.variable.id} (local.get $v${node.value.id}))`;
+      return `(local.set $v${node.variable.id} ${reference(node.value)})`;
     case 'if':
       return `(if (local.get $v${node.condition.id}) (then ${block(node.then)}) (else ${block(node.otherwise)}))`;
     case 'loop':
@@ -122,9 +139,10 @@ function func(label: string, { name, parameters, locals, body, result }: Routine
 export function toWasmText({ entries, maps }: KernelModule): string {
   return `(module
     (type $map (func ${maps[0].parameters.map(() => '(param i32)').join(' ')}))
-    (memory (export "memory") 1)
+    (memory (export "memory") ${Math.ceil(FIXED_BYTES / 65536)})
     (table ${maps.length} ${maps.length} funcref)
     (elem (i32.const 0) ${maps.map(({ name }) => `$map_${name}`).join(' ')})
     ${entries.map((routine) => func(`$${routine.name}`, routine, true)).join('\n')}
-    ${maps.map((routine) => func(`$map_${routine.name}`, routine, false)).join('\n')})`;
+    ${maps.map((routine) => func(`$map_${routine.name}`, routine, false)).join('\n')}
+    ${constantData()})`;
 }

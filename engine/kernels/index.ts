@@ -1,7 +1,7 @@
 /** The compiler's entry. Nothing here runs as it stands: other code imports only its types, and layout.ts. */
 import { BLENDS, underlay, unpremultiply } from './blend';
 import { binsToFloats, classify, convolve, logScale, spread } from './density';
-import { chainPages, closePages, scatter } from './pages';
+import { chainPages, closePages, scatter, warm } from './pages';
 import { stepFlat, stepSpatial } from './step';
 import { toneMap } from './tone';
 
@@ -15,6 +15,7 @@ export const KERNELS = {
   closePages,
   chainPages,
   scatter,
+  warm,
   binsToFloats,
   logScale,
   classify,

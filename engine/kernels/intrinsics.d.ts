@@ -33,8 +33,8 @@ export function spreadFloat(address: Int): Reals;
 /** Rounds to the nearest integer. Past ±2²², and for NaN, the result is some integer outside ±2²². */
 export function toInts(value: Reals): Ints;
 export function toReals(value: Ints): Reals;
-/** Compares without sign, so a negative value is never below the limit. */
-export function isBelow(value: Ints, limit: Ints): Mask;
+/** Compares without sign, so a negative value is always past the limit. */
+export function isAtMost(value: Ints, limit: Ints): Mask;
 /** Bit i is set where lane i is true. */
 export function laneBits(mask: Mask): Int;
 /** Of a result of `laneBits`. */

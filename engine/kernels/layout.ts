@@ -89,7 +89,10 @@ export const TILE_PAGES = TILE_OUTBOXES + 4 * MAX_TILES;
 export const OUTBOX_ENDS = TILE_PAGES + 4 * MAX_TILES;
 /** Reals that a pixel kernel reads its settings from. */
 export const SETTINGS = OUTBOX_ENDS + 4 * MAX_WORKERS;
-export const LISTS = SETTINGS + 256;
+/** The WebAssembly module's vector constants. */
+export const CONSTANTS = SETTINGS + 256;
+export const CONSTANTS_BYTES = 2 ** 14;
+export const LISTS = CONSTANTS + CONSTANTS_BYTES;
 /** Not a power of two, so that the lists' ends fall in different cache sets. */
 export const LIST_BYTES = RECORDS_BYTES + 5 * RECORD.size;
 export const FIXED_BYTES = LISTS + LIMITS.transforms.max * LIST_BYTES;

@@ -11,6 +11,8 @@ import {
   TILE_PAGES,
 } from './layout';
 
+const CACHE_LINE = 64;
+
 // Adding hits straight into a large histogram misses the cache on nearly every one. Sorted into pages by tile they
 // are added a tile at a time, and can be handed to the one worker that owns that tile.
 
@@ -23,13 +25,17 @@ export function fileHits(end: Int): void {
       const outboxEnd = loadInt(TILE_OUTBOXES + tile);
       const page = loadInt(outboxEnd);
       storeInt(outboxEnd, page + PAGE.size);
+      // Fetched in one go, the page's lines cost a fraction of what they would one by one.
+      for (let line = CACHE_LINE; line < PAGE.size; line += CACHE_LINE) storeInt(page + line, 0);
       storeInt(page + PAGE.tile, loadInt(TILE_NUMBERS + tile));
       storeInt(page + PAGE.length, PAGE.size);
       cursor = page + PAGE.hits;
     }
-    storeInt(cursor, loadInt(PLOTTED_SECOND + at));
     storeInt(TILE_CURSORS + tile, cursor + 4);
+    storeInt(PLOTTED_FIRST + at, cursor);
   }
+  // In the loop above, each store to a page would hold up the next cursor's load until its address was known.
+  for (let at = int(0); at < end; at += 4) storeInt(loadInt(PLOTTED_FIRST + at), loadInt(PLOTTED_SECOND + at));
 }
 
 export function closePages(tiles: Int): void {
@@ -48,6 +54,13 @@ export function chainPages(start: Int, end: Int): void {
     storeInt(page + PAGE.next, loadInt(head));
     storeInt(head, page);
   }
+}
+
+/** Reads memory in order, which brings it into the cache far faster than scattered hits would. */
+export function warm(start: Int, bytes: Int): Int {
+  let anyBits = int(0);
+  for (let line = start; line < start + bytes; line += CACHE_LINE) anyBits |= loadInt(line);
+  return anyBits;
 }
 
 /** Adds a chain of pages to its tile. Stops after a page that set a sum's top bit, and returns that page, or else 0. */

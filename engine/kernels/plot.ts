@@ -2,7 +2,7 @@ import {
   countBits,
   int,
   ints,
-  isBelow,
+  isAtMost,
   laneBits,
   loadInt,
   loadInts,
@@ -26,37 +26,39 @@ export interface Batch {
   colorRow: Int;
 }
 
-function loadView(spatial: boolean): (record: Int) => Position {
+/** Makes rounding to the nearest round down, and keeps a point on the very edge of a bin in that bin. */
+const ROUND_DOWN = -0.499;
+
+function loadView(spatial: boolean, shift: number): (record: Int) => Position {
   const apply = loadMatrix(VIEW, spatial);
   return (record) => {
     const { x, y, z } = apply(loadPosition(record));
     // A point behind the camera gets no place.
     const nearness = spatial ? (!(z > 1e-6) ? NaN : 1 / z) : 1;
-    return { x: x * nearness, y: y * nearness, z };
+    return { x: x * nearness + shift, y: y * nearness + shift, z };
   };
 }
 
 /** Appends a tile and a hit for each point inside the histogram, from byte `start` on. Returns the new end. */
 export function plot({ points, colors, bytes, colorScales, colorRow }: Batch, start: Int, spatial: boolean): Int {
-  const view = loadView(spatial);
+  const view = loadView(spatial, ROUND_DOWN);
   const [width, height, top] = [ints(loadInt(GRID.width)), ints(loadInt(GRID.height)), ints(loadInt(GRID.top))];
   const tileShift = loadInt(GRID.tileShift);
+  const tileMask = ints((1 << tileShift) - 1);
   const [colorScale, colorOffset, lastColor] = [
     spreadReal(colorScales),
-    spreadReal(colorScales + 4),
+    spreadReal(colorScales + 4) + ROUND_DOWN,
     spreadReal(LAST_COLOR),
   ];
   let end = start;
   for (let at = int(0); at < bytes; at += RECORD.size) {
     const { x, y } = view(points + at);
     // Rows are counted in the whole picture first, so that every strip rounds alike.
-    const [column, row] = [toInts(Math.floor(x)), toInts(Math.floor(y)) - top];
-    const inside = laneBits(isBelow(column, width) && isBelow(row, height));
+    const [column, row] = [toInts(x), toInts(y) - top];
+    const inside = laneBits(isAtMost(column, width - 1) && isAtMost(row, height - 1));
     const bin = row * width + column;
-    const color = toInts(
-      Math.min(Math.floor(loadReals(colors + at + RECORD.color) * colorScale + colorOffset), lastColor),
-    );
-    const hit = ((bin & ((1 << tileShift) - 1)) << COLOR_BITS) | (color + colorRow);
+    const color = toInts(Math.min(loadReals(colors + at + RECORD.color) * colorScale + colorOffset, lastColor));
+    const hit = ((bin & tileMask) << COLOR_BITS) | (color + colorRow);
     const packing = loadInts(PACKING + inside * 16);
     storeInts(PLOTTED_FIRST + end, pickLanes((bin >>> tileShift) << 2, packing));
     storeInts(PLOTTED_SECOND + end, pickLanes(hit, packing));
@@ -67,7 +69,7 @@ export function plot({ points, colors, bytes, colorScales, colorRow }: Batch, st
 
 /** As `plot`, but appends every point's x and y. */
 export function trace({ points, bytes }: Batch, start: Int, spatial: boolean): Int {
-  const view = loadView(spatial);
+  const view = loadView(spatial, 0);
   let end = start;
   for (let at = int(0); at < bytes; at += RECORD.size) {
     const { x, y } = view(points + at);

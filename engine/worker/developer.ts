@@ -47,7 +47,16 @@ export class Developer {
     machine.kernels.logScale(bins, counts + margin * 4, length);
     if (table) {
       machine.kernels.classify(counts + margin * 4, classes, length, stride, countReach(filters));
-      machine.kernels.spread(bins, classes, length, table.starts, blurred + margin * BIN_BYTES);
+      // Row by row, because optimised code takes over only between calls.
+      for (let row = 0; row < length; row += stride) {
+        machine.kernels.spread(
+          bins + row * BIN_BYTES,
+          classes + row * 4,
+          stride,
+          table.starts,
+          blurred + (margin + row) * BIN_BYTES,
+        );
+      }
     }
     const pixels = this.filterAndTone(request, table ? blurred + margin * BIN_BYTES : bins);
     machine.free(bins, counts, classes, blurred);

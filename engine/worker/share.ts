@@ -37,6 +37,7 @@ export class Share {
     kernels.chainPages(start, end);
     for (let tile = 0; tile < this.tileCount; tile++) {
       const bins = this.bins + tile * (BIN_BYTES << this.tiling.tileShift);
+      if (ints[TILE_PAGES / 4 + tile]) kernels.warm(bins, BIN_BYTES << this.tiling.tileShift);
       for (let page = ints[TILE_PAGES / 4 + tile]; page !== 0;) {
         const hotPage = kernels.scatter(page, bins, this.colorTable);
         if (hotPage !== 0) this.carry(tile, bins, hotPage);
