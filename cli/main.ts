@@ -8,10 +8,10 @@ import { notify } from './report';
 async function main(): Promise<void> {
   const options = parseOptions(process.argv.slice(2));
   if (!options) return console.log(HELP);
-  const { engine } = startLocalEngine(nodePlatform(__dirname));
+  const local = startLocalEngine(nodePlatform(__dirname));
   // The workers start up while the input is read.
-  await engine.call('configure', { threads: options.threads });
-  await render(engine, options);
+  await local.engine.call('configure', { threads: options.threads });
+  await render(local, options);
 }
 
 // A signal's default action would skip the exit hook that removes a partial file.

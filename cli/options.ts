@@ -5,6 +5,7 @@ import { LIMITS, type Range } from '@/flame/schema/limits';
 
 export const HELP = `Usage: fractal-art INPUT --out OUT [options]
        fractal-art --random SEED --out OUT [options]
+       fractal-art INPUT --loop FRAMES [--to OTHER] --out 'frame-%04d.png' [options]
 
 INPUT is a .flame or .flam3 file, the app's JSON, or a PNG that the app made.
 OUT is a .png to render, or a .json or .flame to write the fractal itself.
@@ -12,6 +13,8 @@ OUT is a .png to render, or a .json or .flame to write the fractal itself.
   --out OUT        the file to write
   --random SEED    in place of INPUT: what the Random button would make
   --index N        which flame of a pack, counted from 0 (default 0)
+  --loop FRAMES    write the frames of a rotate loop, numbered from 0
+  --to OTHER       with --loop: a morph whose last frame is the fractal in OTHER
   --size WxH       in pixels, each from ${LIMITS.pixels.min} to ${LIMITS.pixels.max}
   --quality N      samples per pixel, from ${LIMITS.quality.min} to ${LIMITS.quality.max}
   --seed N         the same seed and thread count give the same bytes
@@ -24,6 +27,7 @@ Settings that are left out are the file's own.`;
 export interface Options {
   source: { path: string; index: number } | { randomSeed: number };
   out: string;
+  frames?: { count: number; to?: string };
   threads?: number;
   /** Render settings that replace the file's. */
   settings: { width?: number; height?: number; quality?: number; seed?: number; background?: 'transparent' };
@@ -41,6 +45,12 @@ function sizeOf(text: string): { width: number; height: number } {
   return { width, height };
 }
 
+function framesOf(loop?: string, to?: string): Options['frames'] {
+  if (loop !== undefined)
+    return { count: wholeNumber('--loop', loop, { min: to === undefined ? 1 : 2, max: 1e6 }), to };
+  if (to !== undefined) throw new Refusal('--to needs --loop FRAMES, the length of the morph.');
+}
+
 /** Null when help is asked for. */
 export function parseOptions(args: string[]): Options | null {
   const [text, flag] = [{ type: 'string' }, { type: 'boolean' }] as const;
@@ -51,6 +61,8 @@ export function parseOptions(args: string[]): Options | null {
       out: text,
       random: text,
       index: text,
+      loop: text,
+      to: text,
       size: text,
       quality: text,
       seed: text,
@@ -70,6 +82,7 @@ export function parseOptions(args: string[]): Options | null {
         ? { path: positionals[0], index: wholeNumber('--index', index, { min: 0, max: 1e9 }) }
         : { randomSeed: wholeNumber('--random', random, LIMITS.seed) },
     out,
+    frames: framesOf(values.loop, values.to),
     threads: threads === undefined ? undefined : wholeNumber('--threads', threads, { min: 1, max: MAX_WORKERS }),
     settings: {
       ...(size !== undefined && sizeOf(size)),

@@ -1,8 +1,10 @@
 import { extname } from 'node:path';
+import type { LocalEngine } from '@/engine/hosts/node/engine';
 import { EMPTINESS_MESSAGES, type Engine } from '@/engine/protocol';
 import { writeFlame, writeJson } from '@/flame/formats';
 import { Refusal } from '@/flame/refusal';
 import type { Fractal } from '@/flame/schema';
+import { writeFrames } from './frames';
 import { readInput } from './input';
 import type { Options } from './options';
 import { writeWhole } from './output';
@@ -26,10 +28,18 @@ async function writeFlameFile(fractal: Fractal, out: string): Promise<void> {
   report.forEach((note) => notify(note.text));
 }
 
-export async function render(engine: Engine, { source, out, settings }: Options): Promise<void> {
+export async function render(
+  { engine, context }: LocalEngine,
+  { source, out, frames, settings }: Options,
+): Promise<void> {
   if (!('path' in source)) throw new Refusal('Give an INPUT file.');
   const read = await readInput(source.path, source.index);
-  const fractal = { ...read, render: { ...read.render, ...settings } };
+  const withSettings = (own: Fractal): Fractal => ({ ...own, render: { ...own.render, ...settings } });
+  const fractal = withSettings(read);
+  if (frames) {
+    const to = frames.to === undefined ? undefined : withSettings(await readInput(frames.to, 0));
+    return writeFrames(context.renderer, { from: fractal, to, count: frames.count, pattern: out });
+  }
   switch (extname(out).toLowerCase()) {
     case '.png':
       return writePng(engine, fractal, out);
