@@ -47,7 +47,7 @@ async function bundle(entry, options) {
 }
 const forNode = (entry) =>
   bundle(entry, { platform: 'node', target: 'node20', minify: true, mainFields: ['module', 'main'] });
-const forWeb = (entry) => bundle(entry, { target: ['safari16.4', 'chrome94'], minify: true });
+const forWeb = (entry, options) => bundle(entry, { target: ['safari16.4', 'chrome94'], minify: true, ...options });
 
 async function buildKernels() {
   write(inBuild('compiler.mjs'), await bundle('engine/compiler/index.ts', { format: 'esm' }));
@@ -91,6 +91,7 @@ if (!isFresh()) {
     write(inBuild('node', `${name}.cjs`), await forNode(`engine/hosts/node/${name}.ts`));
     sources[name] = await forWeb(`engine/hosts/web/${name}.ts`);
   }
+  sources.video = await forWeb('engine/video/index.ts', { globalName: 'video' });
   const webEngine = { ...sources, engine: await forWeb('engine/hosts/web/engine.ts') };
   writeModule('web-sources', 'WEB_SOURCES', 'Record<string, string>', webEngine);
   writeModule('phone-page', 'PHONE_PAGE', 'string', phonePage(await forWeb('engine/hosts/phone/engine.ts'), sources));
