@@ -5,6 +5,7 @@ import { PoolKeeper } from '../render/pool-keeper';
 import { PoolRenderer } from '../render/pool-renderer';
 import type { JobContext } from './context';
 import { estimateJob } from './estimate';
+import { fileJobs } from './files';
 import { previewJobs } from './preview';
 import { stillJob } from './still';
 import { thumbnailJob } from './thumbnail';
@@ -30,6 +31,7 @@ export function engineHandlers(context: JobContext): Handlers<EngineMethods> {
       return { threads: keeper.threads, cores: platform.cores, simd: 'wasm' in (await keeper.code) };
     },
     ...previewJobs(context),
+    ...fileJobs(),
     ...videoJobs(context),
     thumbnail: thumbnailJob(context),
     estimateStill: estimateJob(context),

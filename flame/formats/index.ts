@@ -1,3 +1,4 @@
+export { readBackupRecords, type BackupFile, type BackupRecords } from './backup/read-records';
 export { writeJson } from './document';
 export { bytesToImport, titleOf } from './file-source';
 export { documentChunk } from './png';
