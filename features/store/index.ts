@@ -1,0 +1,1 @@
+export { isUnlocked, useIsUnlocked } from './entitlements';
