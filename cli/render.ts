@@ -32,8 +32,10 @@ export async function render(
   { engine, context }: LocalEngine,
   { source, out, frames, settings }: Options,
 ): Promise<void> {
-  if (!('path' in source)) throw new Refusal('Give an INPUT file.');
-  const read = await readInput(source.path, source.index);
+  const read =
+    'path' in source
+      ? await readInput(source.path, source.index)
+      : (await engine.call('random', { seed: source.randomSeed })).fractal;
   const withSettings = (own: Fractal): Fractal => ({ ...own, render: { ...own.render, ...settings } });
   const fractal = withSettings(read);
   if (frames) {

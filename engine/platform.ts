@@ -1,7 +1,7 @@
 import type { Port } from './protocol';
 
 /** Built by scripts/build-engine.mjs from hosts/<host>/<name>.ts. */
-export type WorkerName = 'render-worker';
+export type WorkerName = 'render-worker' | 'script-worker';
 
 export interface WorkerHandle<Sent, Received> extends Port<Sent, Received> {
   terminate(): void;

@@ -8,7 +8,7 @@ const inBuild = (...path) => join(root, 'build', ...path);
 const STAMP = inBuild('stamp');
 
 /** Beside each host's engine.ts, in engine/hosts/node and engine/hosts/web. */
-const WORKERS = ['render-worker'];
+const WORKERS = ['render-worker', 'script-worker'];
 
 function isFresh() {
   if (!existsSync(STAMP)) return false;

@@ -4,9 +4,11 @@ import { PRIORITY } from '../render/pool';
 import { PoolKeeper } from '../render/pool-keeper';
 import { PoolRenderer } from '../render/pool-renderer';
 import type { JobContext } from './context';
+import { createJobs } from './create';
 import { estimateJob } from './estimate';
 import { fileJobs } from './files';
 import { previewJobs } from './preview';
+import { scriptJob } from './script';
 import { stillJob } from './still';
 import { thumbnailJob } from './thumbnail';
 import { videoJobs } from './video';
@@ -33,6 +35,8 @@ export function engineHandlers(context: JobContext): Handlers<EngineMethods> {
     ...previewJobs(context),
     ...fileJobs(),
     ...videoJobs(context),
+    ...createJobs(context),
+    script: scriptJob(context),
     thumbnail: thumbnailJob(context),
     estimateStill: estimateJob(context),
     still: stillJob(context),

@@ -1,0 +1,33 @@
+import { proposeFractal, randomStyle, type StyleId } from '@/flame/random';
+import { Refusal } from '@/flame/refusal';
+import type { Fractal } from '@/flame/schema';
+import { seededRandom } from '@/flame/seeded-random';
+import { appealOf } from './appraisal';
+import { runTrial, type Studio, type Trial } from './trial';
+
+/** Fixed, not taken from the thread count, so that a seed gives the same fractal on every device. */
+const CANDIDATES_PER_ROUND = 4;
+const ROUNDS = 12;
+/** The appeal that ends the search. It is lowered with each round. */
+const GOOD_APPEAL = 0.7;
+
+const isSound = (trial: Trial | null): trial is Trial => trial !== null && !trial.flaw && trial.spill === 0;
+
+/** The most appealing of a few sound candidates in the style. */
+export async function randomFractal(
+  studio: Studio,
+  seed: number,
+  chosen?: StyleId,
+): Promise<{ fractal: Fractal; style: StyleId }> {
+  const style = chosen ?? randomStyle(seededRandom(seed));
+  const sound: Trial[] = [];
+  for (let round = 0; round < ROUNDS; round++) {
+    const trials = Array.from({ length: CANDIDATES_PER_ROUND }, (_, index) =>
+      runTrial(studio, proposeFractal(style, seededRandom(seed, round, index))),
+    );
+    sound.push(...(await Promise.all(trials)).filter(isSound));
+    const [best] = sound.sort((a, b) => appealOf(b.appraisal) - appealOf(a.appraisal));
+    if (best && appealOf(best.appraisal) >= GOOD_APPEAL * (1 - round / 4)) return { fractal: best.fractal, style };
+  }
+  throw new Refusal('No good fractal came up this time. Try again.');
+}
