@@ -9,4 +9,27 @@ const core = {
   transformIgnorePatterns: ['/node_modules/(?!(nanoid|htmlparser2|entities|dom[a-z-]*)/)', '<rootDir>/build/'],
 };
 
-module.exports = { projects: [core], testTimeout: 60_000 };
+const UNTRANSPILED =
+  '(@?react-native|@?expo|@react-navigation|@gluestack-ui|@gorhom|@shopify|nativewind|moti|nanoid|standard-navigation|htmlparser2|entities|dom)';
+
+/** The app's screens and native services, as each phone resolves them. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/tests/app/support/environment.js',
+  testMatch: ['<rootDir>/tests/app/**/*.test.{ts,tsx}'],
+  resolver: '<rootDir>/tests/app/support/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.js'],
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    ...moduleNameMapper,
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED})`,
+    '/node_modules/@react-native/babel-preset/',
+    '<rootDir>/build/',
+  ],
+});
+
+module.exports = { projects: [core, phone('ios'), phone('android')], testTimeout: 60_000 };

@@ -1,7 +1,7 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 interface PictureProps {
   /** Without one, the well shows through. */
@@ -17,7 +17,9 @@ export function Picture({ uri, fit = 'cover', className, children }: PictureProp
   return (
     <View className={cn('aspect-square overflow-hidden rounded-lg bg-well', className)}>
       {uri ? (
-        <Image source={{ uri }} alt="" contentFit={fit} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <View aria-hidden className="absolute inset-0">
+          <Image source={{ uri }} contentFit={fit} cachePolicy="memory" style={{ flex: 1 }} />
+        </View>
       ) : null}
       {children}
     </View>

@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { LibraryScreen } from '@/features/library/library-screen';
+import { useLayout } from '@/hooks/use-layout';
+import { TabBar } from './tab-bar';
+
+const TABS = [{ name: 'Library', icon: LayoutGrid, component: LibraryScreen }];
+
+const Tabs = createBottomTabNavigator();
+
+export function RootTabs() {
+  const { wide } = useLayout();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      tabBar={(bar) => <TabBar {...bar} icons={TABS.map(({ icon }) => icon)} />}
+    >
+      {TABS.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,30 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { attempt, ControlProviders, showError } from '@/components';
+import { settleAbandonedJobs } from '@/features/jobs/store';
+import { EngineHostView } from '@/services/engine';
+import { useRecordReports } from '@/services/records';
+import { CrashGuard } from './crash-guard';
+import { Navigator } from './navigator';
+import { useAppFonts } from './use-app-fonts';
+
+void SplashScreen.preventAutoHideAsync();
+
+function App() {
+  useEffect(() => {
+    SplashScreen.hide();
+    void attempt(settleAbandonedJobs);
+    return useRecordReports.subscribe(({ failure }, before) => failure !== before.failure && showError(failure));
+  }, []);
+  return <Navigator />;
+}
+
+export function Root() {
+  const ready = useAppFonts();
+  return (
+    <ControlProviders>
+      <CrashGuard>{ready && <App />}</CrashGuard>
+      <EngineHostView />
+    </ControlProviders>
+  );
+}

@@ -1,0 +1,6 @@
+import './services/random-values';
+import './global.css';
+import { registerRootComponent } from 'expo';
+import { Root } from './app/root';
+
+registerRootComponent(Root);
