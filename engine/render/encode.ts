@@ -2,9 +2,10 @@ import type { Size } from '@/flame/camera';
 import { concatBytes } from '../bytes';
 import type { PngBand } from '../png/band';
 import { PngWriter } from '../png/writer';
+import { PARCEL_BYTES } from '../worker/protocol';
+import { toParcels } from '../worker/spans';
 import { CALLS_IN_FLIGHT, type Team } from './pool';
 
-const LARGEST_BAND_BYTES = 2 ** 19;
 const SMALLEST_BAND_BYTES = 2 ** 16;
 
 /** Compresses rows of RGBA on the team, and yields the bands in order. */
@@ -14,13 +15,18 @@ export async function* encodeBands(
   width: number,
   hasAlpha: boolean,
 ): AsyncGenerator<PngBand> {
-  const { workers, priority } = team;
-  const wantedBytes = Math.min(LARGEST_BAND_BYTES, Math.max(SMALLEST_BAND_BYTES, pixels.length / workers.length));
-  const bandBytes = 4 * width * Math.ceil(wantedBytes / (4 * width));
+  const { pool, workers, priority } = team;
+  const wantedBytes = Math.min(PARCEL_BYTES, Math.max(SMALLEST_BAND_BYTES, pixels.length / workers.length));
+  const bandBytes = 4 * width * Math.floor(wantedBytes / (4 * width));
   const underWay: Promise<PngBand>[] = [];
   for (let index = 0; index * bandBytes < pixels.length; index++) {
-    const { buffer } = pixels.slice(index * bandBytes, (index + 1) * bandBytes);
-    const band = workers[index % workers.length].call(priority, 'encode', { pixels: buffer, width, hasAlpha });
+    const [parcel] = toParcels(pixels.subarray(index * bandBytes, (index + 1) * bandBytes), pool.takeSpare(1));
+    const band = workers[index % workers.length]
+      .call(priority, 'encode', { pixels: parcel, width, hasAlpha })
+      .then((result) => {
+        pool.giveBack(result.spare);
+        return result.band;
+      });
     // A failure is raised when the band's turn comes.
     band.catch(() => {});
     underWay.push(band);

@@ -10,8 +10,8 @@ import { allLeaves, sceneOf } from './scene';
 import { binsOf, filtersOf, toneOf, wholeStrip, type Strip } from './strip';
 
 const MEGABYTE = 2 ** 20;
-/** Measured: a worker's inbox and working memory, and the hits in transit. */
-const WORKER_BYTES = 10 * MEGABYTE;
+/** Measured: a worker's inbox, working memory and garbage, and the hits in transit. */
+const WORKER_BYTES = 20 * MEGABYTE;
 const TRANSIT_BYTES = 16 * TEAM_SLICE_SAMPLES;
 const LEAST_HISTOGRAM_SHARE = 0.3;
 

@@ -8,7 +8,7 @@ export const PRIORITY = { draft: 0, image: 1, refining: 2, export: 3 };
 
 /** With a second call waiting in its inbox, a worker never idles while its answer travels. */
 export const CALLS_IN_FLIGHT = 2;
-const MAX_SPARE_BUFFERS = 64;
+const MAX_SPARE_BUFFERS = 128;
 
 export class PooledWorker {
   private readonly waiting: (() => void)[][] = Object.values(PRIORITY).map(() => []);

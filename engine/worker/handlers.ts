@@ -4,7 +4,7 @@ import type { Handlers } from '../protocol';
 import { Developer } from './developer';
 import type { WorkerMethods } from './protocol';
 import { Share } from './share';
-import { toParcels } from './spans';
+import { bytesOf, toParcels } from './spans';
 import { Walker } from './walker';
 
 const ENOUGH_LIT = 256;
@@ -57,6 +57,9 @@ export function renderWorkerHandlers(deflate: Deflate): Handlers<WorkerMethods> 
       return { pixels: toParcels(pixels, spare)[0], lit: countLit(pixels), spare };
     },
     trace: ({ run, steps }) => engines[0].walker.trace(run, steps),
-    encode: ({ pixels, width, hasAlpha }) => encodeBand(new Uint8Array(pixels), width, hasAlpha, deflate),
+    encode: ({ pixels, width, hasAlpha }) => ({
+      band: encodeBand(bytesOf(pixels), width, hasAlpha, deflate),
+      spare: [pixels.buffer],
+    }),
   };
 }

@@ -108,5 +108,5 @@ export interface WorkerMethods {
   develop: Method<DevelopRequest, { pixels: Parcel; lit: number; spare: ArrayBuffer[] }>;
   /** x, y pairs. */
   trace: Method<{ run: Run; steps: number }, Float32Array>;
-  encode: Method<{ pixels: ArrayBuffer; width: number; hasAlpha: boolean }, PngBand>;
+  encode: Method<{ pixels: Parcel; width: number; hasAlpha: boolean }, { band: PngBand; spare: ArrayBuffer[] }>;
 }
