@@ -18,6 +18,9 @@ export interface CollectionState<Record> {
   pending: ReadonlyMap<string, Exclude<SaveStatus, 'saved'>>;
 }
 
+/** Ties go by id, so that the order is the same at every launch. */
+const byNewest = (a: StoredRecord, b: StoredRecord): number => (a.updatedAt + a.id < b.updatedAt + b.id ? 1 : -1);
+
 const withEntries = <Value>(map: ReadonlyMap<string, Value>, entries: [string, Value][]) =>
   entries.reduce((copy, [id, value]) => copy.set(id, value), new Map(map));
 
@@ -63,9 +66,7 @@ export function openCollection<Record extends StoredRecord>(
 
   function newestFirst({ records }: CollectionState<Record>): readonly Record[] {
     if (sorted.of !== records) {
-      const order = (a: Record, b: Record): number =>
-        Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt);
-      sorted = { of: records, records: [...records.values()].sort(order) };
+      sorted = { of: records, records: [...records.values()].sort(byNewest) };
     }
     return sorted.records;
   }
