@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-n
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { EditorScreen } from '@/features/editor/editor-screen';
 import { ExportsScreen } from '@/features/jobs/exports-screen';
 import { ViewerScreen } from '@/features/jobs/viewer-screen';
 import { navigation, type Routes } from '@/features/navigation/routes';
@@ -27,6 +28,7 @@ export function Navigator() {
       {/* A swipe from the edge would fight the gestures on the preview and the sliders. */}
       <Stack.Navigator screenOptions={{ headerShown: false, gestureEnabled: false, animation }}>
         <Stack.Screen name="Tabs" component={RootTabs} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Exports" component={ExportsScreen} options={{ gestureEnabled: true }} />
         <Stack.Screen name="Viewer" component={ViewerScreen} />
       </Stack.Navigator>

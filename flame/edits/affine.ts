@@ -1,4 +1,4 @@
-import { identity, multiply, rotation, scaling, type Matrix } from '../matrix';
+import { identity, multiply, radians, rotation, scaling, type Matrix } from '../matrix';
 import { MATRIX_LENGTH, type Dimension } from '../schema';
 
 /** Two numbers for a 2×3 matrix, three for a 3×4. */
@@ -63,3 +63,13 @@ export const flipMatrix = (matrix: Matrix, direction: 'horizontal' | 'vertical')
 export const resetMatrix = (matrix: Matrix): number[] => identity(dimensionOf(matrix));
 
 export const isIdentity = (matrix: Matrix): boolean => resetMatrix(matrix).every((value, i) => value === matrix[i]);
+
+/** Of the X axis, in degrees clockwise. */
+export function angleOf(matrix: Matrix): number {
+  const [x, y] = readColumn(matrix, 'X');
+  return Math.atan2(y, x) / radians(1);
+}
+
+/** The root mean square of the lengths of the X and Y axes. */
+export const sizeOf = (matrix: Matrix): number =>
+  Math.hypot(...readColumn(matrix, 'X'), ...readColumn(matrix, 'Y')) / Math.SQRT2;

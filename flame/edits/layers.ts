@@ -1,7 +1,8 @@
+import { planeToPixels } from '../camera';
 import { blankTransforms, newId, newLayer } from '../defaults';
-import { identity, multiply, type Matrix } from '../matrix';
+import { identity, invertFlat, multiply, type Matrix } from '../matrix';
 import { Refusal } from '../refusal';
-import { LIMITS, type Fractal, type Layer } from '../schema';
+import { clamp, LIMITS, type Fractal, type Layer } from '../schema';
 import { layerInDimension } from './dimension';
 import { indexOfId, inserted, moved, replaced, without } from './lists';
 import { withSuffix } from './names';
@@ -45,7 +46,14 @@ export function deleteLayer(fractal: Fractal, id: string): Fractal {
   return { ...fractal, layers: without(fractal.layers, index) };
 }
 
-/** The copies keep the colours that they had in their source. */
+/** Places what fills the source's frame so that it fills this fractal's. Space has no such single answer. */
+function framingOf(source: Fractal, fractal: Fractal): number[] {
+  if (fractal.dimension === '3D' || source.camera === fractal.camera) return identity(fractal.dimension);
+  const [from, to] = [source, fractal].map(({ camera }) => planeToPixels(camera, { width: 1, height: 1 }));
+  return multiply(invertFlat(to), from).map((value) => clamp(value, LIMITS.number));
+}
+
+/** The copies keep the colours and the framing that they had in their source. */
 export function copyLayers(fractal: Fractal, source: Fractal, ids: readonly string[]): Fractal {
   if (source.dimension === '3D' && fractal.dimension === '2D') {
     throw new Refusal('3D layers do not fit in a 2D fractal. Add that fractal as a sub-flame, or convert this one.');
@@ -54,13 +62,14 @@ export function copyLayers(fractal: Fractal, source: Fractal, ids: readonly stri
     ...layerInDimension(layer, fractal.dimension),
     id: newId(),
     palette: layer.palette ?? source.palette,
+    placement: multiply(framingOf(source, fractal), layer.placement),
   });
   return addLayers(fractal, source.layers.filter(({ id }) => ids.includes(id)).map(copy));
 }
 
 /** Cycles and depth depend on the library, so `checkSubFlames` looks for those. */
 export function addSubFlame(fractal: Fractal, source: Fractal): Fractal {
-  const subFlameRef = { fractalId: source.id, matrix: identity(fractal.dimension) };
+  const subFlameRef = { fractalId: source.id, matrix: framingOf(source, fractal) };
   return addLayers(fractal, [newLayer(fractal.dimension, { name: source.name, transforms: [], subFlameRef })]);
 }
 

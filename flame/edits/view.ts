@@ -48,3 +48,10 @@ export function moveCamera(camera: Camera, size: Size, { zoom, degrees, x, y }: 
     centerY: clamp(camera.centerY + (cornerY - reachedY), LIMITS.number),
   };
 }
+
+/** Gives the export this width for each unit of height, and keeps its longer side. */
+export function setFrameShape(fractal: Fractal, ratio: number): Fractal {
+  const longer = Math.max(fractal.render.width, fractal.render.height);
+  const side = (share: number): number => clamp(Math.round(longer * Math.min(1, share)), LIMITS.pixels);
+  return setRender(fractal, { width: side(ratio), height: side(1 / ratio) });
+}

@@ -1,5 +1,5 @@
-import { updateLayer, updateTransform } from '@/flame/edits';
-import type { Layer, Transform } from '@/flame/schema';
+import { setCamera, setRender, updateLayer, updateTransform } from '@/flame/edits';
+import type { Camera, Layer, RenderSettings, Transform } from '@/flame/schema';
 import { applyEdit, currentSelection, previewEdit, type Edit } from './editor-store';
 
 /** Lifts an edit of the selected layer to the fractal. */
@@ -21,3 +21,9 @@ export function editing<Value = number>(editFor: (value: Value) => Edit) {
     onCommit: (value: Value): void => void applyEdit(editFor(value)),
   };
 }
+
+export const editingCamera = (field: keyof Camera) =>
+  editing((value) => (fractal) => setCamera(fractal, { [field]: value }));
+
+export const editingRender = <Field extends keyof RenderSettings>(field: Field) =>
+  editing<RenderSettings[Field]>((value) => (fractal) => setRender(fractal, { [field]: value }));

@@ -1,0 +1,26 @@
+import Pyramid from 'lucide-react-native/icons/pyramid';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Triangle from 'lucide-react-native/icons/triangle';
+import type { ComponentType } from 'react';
+import type { Glyph } from '@/components';
+import { ModellerPanel } from '@/features/modeller/modeller-panel';
+import { TransformsPanel } from '@/features/transforms/transforms-panel';
+import { EditPanel } from './components/edit-panel';
+
+export interface EditorTab {
+  name: string;
+  /** Where the name is too long for a small phone's tab bar. */
+  short?: string;
+  icon: Glyph;
+  /** While another tab shows, it keeps its state but its effects are cleaned up. */
+  Panel: ComponentType;
+  /** Opens the sheet as far as it goes. */
+  tall?: boolean;
+  only3D?: boolean;
+}
+
+export const EDITOR_TABS: EditorTab[] = [
+  { name: 'Edit', icon: SlidersHorizontal, Panel: EditPanel },
+  { name: 'Transforms', icon: Triangle, Panel: TransformsPanel },
+  { name: '3D Modeller', short: '3D', icon: Pyramid, Panel: ModellerPanel, only3D: true },
+];

@@ -1,0 +1,65 @@
+import Link from 'lucide-react-native/icons/link-2';
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Chip } from '@/components';
+import { selectTransform, useSession } from '@/features/editor/store';
+import { summarize, type TransformSummary } from '../transform-look';
+
+/** Part of the chip before the selected one stays in view, to show that there is more. */
+const PEEK = 56;
+
+interface TransformChipProps extends TransformSummary {
+  selected: boolean;
+  onPlaced(id: string, layout: LayoutRectangle): void;
+}
+
+const TransformChip = memo(function TransformChip(props: TransformChipProps) {
+  const { id, name, short, color, linked, selected, onPlaced } = props;
+  return (
+    <Chip
+      role="radio"
+      label={short}
+      aria-label={`${name}: ${short}${linked ? ', linked' : ''}`}
+      dot={color}
+      icon={linked ? Link : undefined}
+      selected={selected}
+      onPress={() => selectTransform(id)}
+      onLayout={({ nativeEvent }) => onPlaced(id, nativeEvent.layout)}
+    />
+  );
+});
+
+/** The selected layer's transforms in one line, with `children` pinned after it. */
+export function TransformStrip({ children }: { children?: ReactNode }) {
+  const { layer, transform } = useSession(({ layer, transform }) => ({ layer, transform }));
+  const scroller = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
+  const selectedId = transform?.id;
+  const seen = useRef({ places: new Map<string, number>(), selectedId });
+
+  useEffect(() => {
+    seen.current.selectedId = selectedId;
+    const x = selectedId && seen.current.places.get(selectedId);
+    if (typeof x === 'number') scroller.current?.scrollTo({ x: x - PEEK, animated });
+  }, [selectedId, animated]);
+
+  const onPlaced = useCallback((id: string, { x }: LayoutRectangle) => {
+    const isNew = !seen.current.places.has(id);
+    seen.current.places.set(id, x);
+    if (isNew && id === seen.current.selectedId) scroller.current?.scrollTo({ x: x - PEEK, animated: false });
+  }, []);
+
+  return (
+    <View className="flex-row items-center pr-2">
+      <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <View role="radiogroup" aria-label="Transforms" className="flex-row gap-1.5 pl-4 pr-2">
+          {summarize(layer).map((summary) => (
+            <TransformChip key={summary.id} {...summary} selected={summary.id === selectedId} onPlaced={onPlaced} />
+          ))}
+        </View>
+      </ScrollView>
+      {children}
+    </View>
+  );
+}
