@@ -18,13 +18,21 @@ export async function* drawFrames(
 ): AsyncGenerator<{ frame: number; image: RenderedImage }> {
   const inFlight: Promise<RenderedImage>[] = [];
   let next = first;
-  for (let frame = first; frame < end; frame++) {
-    while (next < end && inFlight.length < renderer.threads + 2) {
-      const drawing = renderer.image({ ...frameAt(next++), width, height, quality }, signal);
+  let last: { content: string; drawing: Promise<RenderedImage> } | undefined;
+
+  /** A held or still frame is drawn once. */
+  function draw(frame: Frame): Promise<RenderedImage> {
+    const content = JSON.stringify(frame.fractal);
+    if (last?.content !== content || frame.moments) {
+      last = { content, drawing: renderer.image({ ...frame, width, height, quality }, signal) };
       // A failure surfaces when its turn comes, and not at all if the run has ended by then.
-      drawing.catch(() => {});
-      inFlight.push(drawing);
+      last.drawing.catch(() => {});
     }
+    return last.drawing;
+  }
+
+  for (let frame = first; frame < end; frame++) {
+    while (next < end && inFlight.length < renderer.threads + 2) inFlight.push(draw(frameAt(next++)));
     yield { frame, image: await (inFlight.shift() as Promise<RenderedImage>) };
   }
 }

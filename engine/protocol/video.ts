@@ -1,5 +1,5 @@
 import type { Size } from '@/flame/camera';
-import type { Animation, FrameRate } from '@/flame/schema';
+import { clamp, type Animation, type FrameRate } from '@/flame/schema';
 import type { Method } from './channel';
 
 /** How an export is stored on this device. It differs from what was asked for only with a notice. */
@@ -95,9 +95,13 @@ export interface VideoMethods {
 
 export const AUDIO_BITRATE = 192_000;
 
-/** Flames are all fine detail, so they get about twice the bits of camera footage. */
+const BITS_PER_PIXEL = 0.5;
+/** The most is 20 Mbit/s at 30 frames a second, the limit of H.264's level 4. */
+const FRAME_BITS = { min: 8000, max: 660_000 };
+
+/** Flames are all fine detail, so they get a few times the bits of camera footage. */
 export function videoBitrate({ width, height }: Size, fps: FrameRate): number {
-  return Math.round(Math.min(30e6, Math.max(200e3, width * height * fps * 0.35)));
+  return clamp(width * height * BITS_PER_PIXEL, FRAME_BITS) * fps;
 }
 
 const PNG_BYTES_PER_PIXEL = 2;

@@ -24,13 +24,18 @@ export interface FrameEncoder {
 
 const KEY_FRAME_SECONDS = 2;
 const QUEUED_FRAMES = 2;
+/**
+ * An encoder's rate control starts from a guess, and a first frame coarser than the last shows as a blink at a loop's
+ * seam. So the first picture is encoded this many times beforehand, and the results are thrown away.
+ */
+const REHEARSALS = 8;
 
 export function videoEncoder(plan: VideoPlan, fps: FrameRate): FrameEncoder {
   const { codec, width, height } = plan;
   const planes = new Uint8Array(width * height * 1.5);
   const finished: SpooledFrame[] = [];
   let stream: Checkpoint['stream'] = null;
-  let firstFrame: number | undefined;
+  let firstFrame = Infinity;
   let failure = 'it was closed';
   let wake = (): void => {};
 
@@ -43,9 +48,11 @@ export function videoEncoder(plan: VideoPlan, fps: FrameRate): FrameEncoder {
       }
       if (config)
         stream = { codec: config.codec, description: config.description ? bytesOf(config.description) : null };
+      const frame = Math.round((chunk.timestamp * fps) / 1e6) - REHEARSALS;
+      if (frame < firstFrame) return;
       const data = new Uint8Array(chunk.byteLength);
       chunk.copyTo(data);
-      finished.push({ frame: Math.round((chunk.timestamp * fps) / 1e6), key: chunk.type === 'key', data });
+      finished.push({ frame, key: chunk.type === 'key', data });
     },
     error(error) {
       failure = error.message;
@@ -64,24 +71,31 @@ export function videoEncoder(plan: VideoPlan, fps: FrameRate): FrameEncoder {
     if (encoder.state === 'closed') throw new EncoderLost(`The video encoder stopped: ${failure}`);
   }
 
+  async function submit(frame: number, keyFrame: boolean): Promise<void> {
+    requireOpen();
+    const picture = new VideoFrame(planes, {
+      format: 'I420',
+      codedWidth: width,
+      codedHeight: height,
+      colorSpace: COLOR_SPACE,
+      timestamp: Math.round(((frame + REHEARSALS) * 1e6) / fps),
+      duration: Math.round(1e6 / fps),
+    });
+    encoder.encode(picture, { keyFrame });
+    picture.close();
+    while (encoder.state !== 'closed' && encoder.encodeQueueSize > QUEUED_FRAMES) {
+      await new Promise<void>((resolve) => (wake = resolve));
+    }
+  }
+
   return {
     async encode(image, frame) {
-      requireOpen();
       toI420(image, planes);
-      const picture = new VideoFrame(planes, {
-        format: 'I420',
-        codedWidth: width,
-        codedHeight: height,
-        colorSpace: COLOR_SPACE,
-        timestamp: Math.round((frame * 1e6) / fps),
-        duration: Math.round(1e6 / fps),
-      });
-      firstFrame ??= frame;
-      encoder.encode(picture, { keyFrame: (frame - firstFrame) % (KEY_FRAME_SECONDS * fps) === 0 });
-      picture.close();
-      while (encoder.state !== 'closed' && encoder.encodeQueueSize > QUEUED_FRAMES) {
-        await new Promise<void>((resolve) => (wake = resolve));
+      if (frame < firstFrame) {
+        firstFrame = frame;
+        for (let before = REHEARSALS; before > 0; before--) await submit(frame - before, before % 2 === 0);
       }
+      await submit(frame, (frame - firstFrame) % (KEY_FRAME_SECONDS * fps) === 0);
       requireOpen();
       return finished.splice(0);
     },

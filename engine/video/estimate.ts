@@ -1,6 +1,5 @@
 import { frameAt, frameCount } from '@/flame/animation';
 import type { Animation } from '@/flame/schema';
-import { drawFrames } from '../frames';
 import type { Renderer } from '../renderer';
 
 /** Samples in one frame of the longer trial. */
@@ -10,14 +9,14 @@ const TRIAL_SAMPLES = 6e6;
 export async function estimateSeconds(renderer: Renderer, animation: Animation, signal: AbortSignal): Promise<number> {
   const { width, height } = animation;
   const frames = frameCount(animation);
-  const end = renderer.threads;
-  const spread = (index: number) => frameAt(animation, Math.floor(((index + 0.5) / end) * frames));
+  const samples = Array.from({ length: renderer.threads }, (_, index) =>
+    frameAt(animation, Math.floor(((index + 0.5) / renderer.threads) * frames)),
+  );
 
   async function secondsPerFrame(quality: number): Promise<number> {
     const start = performance.now();
-    const run = drawFrames(renderer, { width, height, quality, first: 0, end, frameAt: spread }, signal);
-    while (!(await run.next()).done);
-    return (performance.now() - start) / 1000 / end;
+    await Promise.all(samples.map((frame) => renderer.image({ ...frame, width, height, quality }, signal)));
+    return (performance.now() - start) / 1000 / samples.length;
   }
 
   const high = Math.min(animation.quality, TRIAL_SAMPLES / (width * height));

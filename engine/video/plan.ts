@@ -12,11 +12,10 @@ const H264_PROFILES = ['6400', '4d00', '42e0'];
 const WEBM_CODECS = ['vp09.00.41.08', 'vp8'];
 const TRIAL_MS = 10_000;
 
-/** The lowest of levels 3.1, 4.0 and 4.2 that has room for this many macroblocks, in a frame and in a second. */
+/** Levels 3.1, 4.0 and 4.2: the first two reach 720p and 1080p at 30 frames a second. */
 function h264Level({ width, height }: Size, fps: FrameRate): string {
-  const blocks = Math.ceil(width / 16) * Math.ceil(height / 16);
-  if (blocks <= 3600 && blocks * fps <= 108_000) return '1f';
-  return blocks * fps <= 245_760 ? '28' : '2a';
+  if (fps > 30) return '2a';
+  return Math.ceil(width / 16) * Math.ceil(height / 16) <= 3600 ? '1f' : '28';
 }
 
 /** The size asked for, then whole macroblocks, then 720p. */
