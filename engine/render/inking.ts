@@ -12,9 +12,12 @@ export function inkingOf({ transforms, palette }: Leaf): { inking: Inking; color
   const colors = PALETTE_ENTRIES[palette.mode];
   const weightOf = (opacity: number): number => Math.max(opacity, LIGHTEST_HIT);
   const weights = [...new Set(transforms.map(({ opacity }) => weightOf(opacity)))];
+  // Many flames rest on colour 0 or 1, so a smooth table starts and ends exactly there.
+  const positionOf = (index: number): number =>
+    palette.mode === 'smooth' ? index / (colors - 1) : (index + 0.5) / colors;
   const row = samplePalette(
     palette,
-    Array.from({ length: colors }, (_, index) => (index + 0.5) / colors),
+    Array.from({ length: colors }, (_, index) => positionOf(index)),
   );
 
   const colorTable = new Int32Array(4 * colors * weights.length);

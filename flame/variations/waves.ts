@@ -1,6 +1,6 @@
 /** Variations that ripple or bend x and y. */
 import { real, variation } from './definition';
-import { EPSILON, radiusOf, scaled, squared, TAU } from './geometry';
+import { radiusOf, scaled, squared, TAU } from './geometry';
 
 export const WAVES = {
   sinusoidal: variation({ formula: ({ x, y, amount }) => scaled(amount, Math.sin(x), Math.sin(y)) }),
@@ -17,8 +17,12 @@ export const WAVES = {
     },
   }),
   waves: variation({
-    formula: ({ x, y, amount, affine: { b, c, e, f } }) =>
-      scaled(amount, x + b * Math.sin(y / (c * c + EPSILON)), y + e * Math.sin(x / (f * f + EPSILON))),
+    formula({ x, y, amount, random, affine: { b, c, e, f } }) {
+      // With no offset the wavelength is 0 and the ripple is noise, which float32 cannot get from so large a phase.
+      const ripple = (at: number, offset: number): number =>
+        Math.sin(Math.abs(offset) < 0.003 ? TAU * random() : at / (offset * offset));
+      return scaled(amount, x + b * ripple(y, c), y + e * ripple(x, f));
+    },
   }),
   waves2: variation({
     params: {
