@@ -4,9 +4,9 @@ import { buffer } from 'node:stream/consumers';
 import { bytesToImport, readFractals, titleOf } from '@/flame/formats';
 import { Refusal } from '@/flame/refusal';
 import type { Fractal } from '@/flame/schema';
-import { notify, reasonOf } from './report';
+import { noteForLater, reasonOf } from './report';
 
-/** Prints whatever the import had to change. */
+/** Notes whatever the import had to change. */
 export async function readInput(path: string, index: number): Promise<Fractal> {
   // A pipe cannot seek, so a start of 0 is left unsaid.
   const read = (start: number, end: number): Promise<Uint8Array> =>
@@ -15,7 +15,7 @@ export async function readInput(path: string, index: number): Promise<Fractal> {
     const entries = readFractals(await bytesToImport({ size: statSync(path).size, read }), titleOf(basename(path)));
     if (index >= entries.length) throw new Refusal(`--index ${index} is past its last flame, ${entries.length - 1}.`);
     const { fractal, report } = entries[index].read();
-    report.forEach((note) => notify(note.text));
+    report.forEach((note) => noteForLater(note.text));
     return fractal;
   } catch (error) {
     throw new Refusal(`Cannot read ${path}: ${reasonOf(error)}`);

@@ -3,7 +3,7 @@ import { startLocalEngine } from '@/engine/hosts/node/engine';
 import { nodePlatform } from '@/engine/hosts/node/platform';
 import { HELP, parseOptions } from './options';
 import { render } from './render';
-import { notify } from './report';
+import { notify, printNotes } from './report';
 
 async function main(): Promise<void> {
   const options = parseOptions(process.argv.slice(2));
@@ -12,6 +12,7 @@ async function main(): Promise<void> {
   // The workers start up while the input is read.
   await local.engine.call('configure', { threads: options.threads });
   await render(local, options);
+  printNotes();
 }
 
 // A signal's default action would skip the exit hook that removes a partial file.

@@ -10,6 +10,16 @@ import type { Options } from './options';
 import { writeWhole } from './output';
 import { notify, progressPrinter } from './report';
 
+/** Importing makes new ids and times. The PNG carries them, so they would make each run's bytes differ. */
+function reproducible(fractal: Fractal): Fractal {
+  let ids = 0;
+  const fixed = (key: string, value: unknown): unknown => {
+    if (key === 'id' || key === 'fractalId') return `id${ids++}`;
+    return key === 'createdAt' || key === 'updatedAt' ? new Date(0).toISOString() : value;
+  };
+  return JSON.parse(JSON.stringify(fractal, fixed));
+}
+
 async function writePng(engine: Engine, fractal: Fractal, out: string): Promise<void> {
   const printProgress = progressPrinter();
   await writeWhole(out, async (append) => {
@@ -44,7 +54,7 @@ export async function render(
   }
   switch (extname(out).toLowerCase()) {
     case '.png':
-      return writePng(engine, fractal, out);
+      return writePng(engine, reproducible(fractal), out);
     case '.json':
       return writeWhole(out, (append) => append(writeJson(fractal)));
     case '.flame':

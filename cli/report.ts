@@ -5,6 +5,12 @@ export function notify(message: string): void {
   process.stderr.write(`${process.stderr.isTTY ? '\r\x1b[K' : ''}${message.replace(/\p{Cc}+/gu, ' ')}\n`);
 }
 
+const notes: string[] = [];
+
+/** Held until the run has succeeded, so that a failure prints its cause and nothing else. */
+export const noteForLater = (message: string): void => void notes.push(message);
+export const printNotes = (): void => notes.splice(0).forEach(notify);
+
 /** The system's own words for a failed file operation. */
 export function reasonOf(error: unknown): string {
   const { errno, message } = error as NodeJS.ErrnoException;
