@@ -1,4 +1,5 @@
-import type { Port } from './protocol';
+import type { JobContext } from './jobs/context';
+import type { GpuMethods, Handlers, Port } from './protocol';
 
 /** Built by scripts/build-engine.mjs from hosts/<host>/<name>.ts. */
 export type WorkerName = 'render-worker' | 'script-worker';
@@ -18,4 +19,6 @@ export interface Platform {
   javascriptKernels(): string;
   /** Evaluates the video bundle. Only a browser has the codecs that it needs. */
   loadVideo(): typeof import('./video');
+  /** Only a browser has WebGL, so the command carries none of the GPU's code. */
+  loadGpu(context: JobContext): Handlers<GpuMethods>;
 }

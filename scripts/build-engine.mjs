@@ -53,7 +53,7 @@ async function buildKernels() {
   write(inBuild('compiler.mjs'), await bundle('engine/compiler/index.ts', { format: 'esm' }));
   const { compileKernels } = await import(pathToFileURL(inBuild('compiler.mjs')));
   const source = await bundle('engine/kernels/index.ts', { format: 'esm', external: ['*/intrinsics'] });
-  const { wasmText, javascript } = compileKernels(source);
+  const { wasmText, javascript, glslFormulas } = compileKernels(source);
 
   const { default: binaryen } = await import('binaryen');
   // Keeps the kernels' names for profilers.
@@ -69,7 +69,7 @@ async function buildKernels() {
     'reorder-locals',
   ]);
   const { transform } = await import('esbuild');
-  return { wasm: module.emitBinary(), javascript: (await transform(javascript, { minify: true })).code };
+  return { wasm: module.emitBinary(), javascript: (await transform(javascript, { minify: true })).code, glslFormulas };
 }
 
 /** Sends nothing and loads nothing: all that it runs is inside it. */
@@ -81,7 +81,7 @@ function phonePage(engine, sources) {
 }
 
 if (!isFresh()) {
-  const { wasm, javascript } = await buildKernels();
+  const { wasm, javascript, glslFormulas } = await buildKernels();
   write(inBuild('node', 'kernels.wasm'), wasm);
   write(inBuild('node', 'kernels.txt'), javascript);
   write(inBuild('node', 'cli.cjs'), `#!/usr/bin/env node\n${await forNode('cli/main.ts')}`);
@@ -91,6 +91,7 @@ if (!isFresh()) {
     write(inBuild('node', `${name}.cjs`), await forNode(`engine/hosts/node/${name}.ts`));
     sources[name] = await forWeb(`engine/hosts/web/${name}.ts`);
   }
+  sources.glslFormulas = JSON.stringify(glslFormulas);
   sources.video = await forWeb('engine/video/index.ts', { globalName: 'video' });
   const webEngine = { ...sources, engine: await forWeb('engine/hosts/web/engine.ts') };
   writeModule('web-sources', 'WEB_SOURCES', 'Record<string, string>', webEngine);

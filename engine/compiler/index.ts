@@ -1,10 +1,13 @@
+import { VARIATION_NAMES, VARIATIONS } from '@/flame/variations';
 import { KernelSource } from './kernel-source';
+import { toGlslFormulas } from './to-glsl';
 import { toJavaScript } from './to-javascript';
 import { toWasmText } from './to-wasm';
 
 export interface CompiledKernels {
   wasmText: string;
   javascript: string;
+  glslFormulas: Record<string, string>;
 }
 
 /** `bundle` is kernels/index.ts with its imports resolved and its types stripped. */
@@ -13,5 +16,9 @@ export function compileKernels(bundle: string): CompiledKernels {
   return {
     wasmText: toWasmText(source.module(() => false)),
     javascript: toJavaScript(source.module(() => true)),
+    glslFormulas: toGlslFormulas(
+      source,
+      VARIATION_NAMES.filter((name) => VARIATIONS[name].runsOnGpu),
+    ),
   };
 }

@@ -1,4 +1,5 @@
 import type { Platform } from '../platform';
+import type { ChooseSource } from '../render/histogram';
 import type { PoolKeeper } from '../render/pool-keeper';
 import type { Renderer } from '../renderer';
 
@@ -9,4 +10,8 @@ export interface JobContext {
   renderer: Renderer;
   /** For exports: it gives way to previews and to `renderer`. */
   exportRenderer: Renderer;
+  /** The sessions that the app holds open. */
+  gpuSessions: Map<string, ChooseSource>;
+  /** As `exportRenderer`, on a session's GPUs. */
+  gpuRenderer(session: string): Renderer;
 }

@@ -7,6 +7,7 @@ import type { JobContext } from './context';
 import { createJobs } from './create';
 import { estimateJob } from './estimate';
 import { fileJobs } from './files';
+import { gpuJobs } from './gpu';
 import { previewJobs } from './preview';
 import { scriptJob } from './script';
 import { stillJob } from './still';
@@ -15,11 +16,14 @@ import { videoJobs } from './video';
 
 export function createContext(platform: Platform): JobContext {
   const keeper = new PoolKeeper(platform);
+  const gpuSessions: JobContext['gpuSessions'] = new Map();
   return {
     platform,
     keeper,
     renderer: new PoolRenderer(keeper, PRIORITY.image),
     exportRenderer: new PoolRenderer(keeper, PRIORITY.export),
+    gpuSessions,
+    gpuRenderer: (session) => new PoolRenderer(keeper, PRIORITY.export, gpuSessions.get(session)),
   };
 }
 
@@ -35,6 +39,7 @@ export function engineHandlers(context: JobContext): Handlers<EngineMethods> {
     ...previewJobs(context),
     ...fileJobs(),
     ...videoJobs(context),
+    ...gpuJobs(context),
     ...createJobs(context),
     script: scriptJob(context),
     thumbnail: thumbnailJob(context),

@@ -8,7 +8,7 @@ import {
   type StillRequest,
 } from '../protocol';
 import { emptinessOfAll } from '../render/composite';
-import { openCpuHistogram } from '../render/cpu-histogram';
+import { CPU } from '../render/cpu-histogram';
 import { encodeBands } from '../render/encode';
 import { drawStrips, planStrips } from '../render/picture';
 import { PRIORITY } from '../render/pool';
@@ -28,13 +28,14 @@ export function imageRequestOf({ fractal }: StillRequest): ImageRequest {
 }
 
 export const stillJob =
-  ({ keeper }: JobContext): Handlers<RenderMethods>['still'] =>
+  ({ keeper, gpuSessions }: JobContext): Handlers<RenderMethods>['still'] =>
   (request, { emit, signal }) =>
     keeper.use(async (pool) => {
       const image = imageRequestOf(request);
       const { fractal, width, height, quality } = image;
       const team = { pool, workers: pool.workers, priority: PRIORITY.export };
-      const strips = planStrips(image, pool.workers.length, request.memoryBudget ?? DEFAULT_MEMORY_BUDGET);
+      const { open, binBytes } = (await gpuSessions.get(request.gpu ?? '')?.(image)) ?? CPU;
+      const strips = planStrips(image, pool.workers.length, request.memoryBudget ?? DEFAULT_MEMORY_BUDGET, binBytes);
       const samplesPerPixel = quality * strips.length * shownLeaves(sceneOf(fractal)).length;
       const progress = progressReporter(width * height * (samplesPerPixel + SAMPLES_PER_ENCODED_PIXEL), (share) =>
         emit({ progress: share }),
@@ -45,7 +46,7 @@ export const stillJob =
       const parts: (Emptiness | null)[] = [];
       try {
         await write(writer.start(image, hasAlpha, request.embedDocument ? [documentChunk(fractal)] : []));
-        const rendering = { team, strips, signal, open: openCpuHistogram, onSamples: progress.add };
+        const rendering = { team, strips, signal, open, onSamples: progress.add };
         for await (const { pixels, emptiness } of drawStrips(image, rendering)) {
           for await (const band of encodeBands(team, pixels, width, hasAlpha)) {
             await progress.add((band.length / (hasAlpha ? 4 : 3)) * SAMPLES_PER_ENCODED_PIXEL);

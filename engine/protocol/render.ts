@@ -56,6 +56,8 @@ export interface StillRequest {
   embedDocument: boolean;
   /** Bytes that histograms and strips may take in all. */
   memoryBudget?: number;
+  /** A session of `holdGpuSession`. */
+  gpu?: string;
 }
 
 /** `bytes` follow those of the event before. */

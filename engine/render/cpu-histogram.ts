@@ -1,6 +1,6 @@
 import { BIN_BYTES, COLOR_BITS } from '../kernels/layout';
 import { PARCEL_BYTES, type Inking, type Parcel, type Rectangle, type Run, type Tiling } from '../worker/protocol';
-import { middleOf, type Histogram, type OpenHistogram, type Sampling } from './histogram';
+import { middleOf, type Histogram, type HistogramSource, type OpenHistogram, type Sampling } from './histogram';
 import { inkingOf } from './inking';
 import { CALLS_IN_FLIGHT, PRIORITY, type Team } from './pool';
 import { planRuns } from './runs';
@@ -152,3 +152,5 @@ export const openCpuHistogram: OpenHistogram = async (team, strip, shots) => {
   }
   return histogram;
 };
+
+export const CPU: HistogramSource = { open: openCpuHistogram, binBytes: BIN_BYTES };

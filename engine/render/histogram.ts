@@ -1,3 +1,4 @@
+import type { ImageRequest } from '../renderer';
 import type { Parcel, Rectangle, Tiling } from '../worker/protocol';
 import type { Team } from './pool';
 import type { Shot, Strip } from './strip';
@@ -27,5 +28,14 @@ export interface Histogram {
 }
 
 export type OpenHistogram = (team: Team, strip: Strip, shots: Shot[]) => Promise<Histogram>;
+
+/** The CPU or the GPUs. */
+export interface HistogramSource {
+  open: OpenHistogram;
+  /** The memory that each bin takes there. */
+  binBytes: number;
+}
+
+export type ChooseSource = (request: ImageRequest) => Promise<HistogramSource>;
 
 export const middleOf = <Item>(items: Item[]): Item => items[items.length >> 1];

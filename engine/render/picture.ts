@@ -16,10 +16,15 @@ const TRANSIT_BYTES = 16 * TEAM_SLICE_SAMPLES;
 const LEAST_HISTOGRAM_SHARE = 0.3;
 
 /** Cuts a picture into as few strips as fit the budget. Each strip needs every sample again. */
-export function planStrips({ fractal, width, height }: ImageRequest, workers: number, budget: number): Strip[] {
+export function planStrips(
+  { fractal, width, height }: ImageRequest,
+  workers: number,
+  budget: number,
+  binBytes = BIN_BYTES,
+): Strip[] {
   const whole = wholeStrip({ width, height }, filtersOf(fractal.render));
   const room = Math.max(budget - workers * WORKER_BYTES - TRANSIT_BYTES, budget * LEAST_HISTOGRAM_SHARE);
-  const binRowBytes = binsOf(whole).width * BIN_BYTES;
+  const binRowBytes = binsOf(whole).width * binBytes;
   const rowBytes = binRowBytes * whole.filters.supersample + 4 * width * countSheets(sceneOf(fractal));
   const mostRows = Math.max(16, Math.floor((room - 2 * gutterOf(whole.filters) * binRowBytes) / rowBytes));
   const rows = Math.ceil(height / Math.ceil(height / mostRows));

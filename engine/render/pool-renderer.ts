@@ -4,9 +4,9 @@ import { concatBytes } from '../bytes';
 import { DEFAULT_MEMORY_BUDGET, type Emptiness } from '../protocol';
 import type { ImageRequest, RenderedImage, Renderer } from '../renderer';
 import { emptinessOfAll } from './composite';
-import { openCpuHistogram } from './cpu-histogram';
+import { CPU } from './cpu-histogram';
 import { encodePng } from './encode';
-import type { OpenHistogram } from './histogram';
+import type { ChooseSource } from './histogram';
 import { inkingOf } from './inking';
 import { drawStrips, planStrips } from './picture';
 import type { Pool, PooledWorker } from './pool';
@@ -54,7 +54,7 @@ export class PoolRenderer implements Renderer {
   constructor(
     private readonly keeper: PoolKeeper,
     private readonly priority: number,
-    private readonly open: OpenHistogram = openCpuHistogram,
+    private readonly chooseSource: ChooseSource = async () => CPU,
   ) {}
 
   get threads(): number {
@@ -79,10 +79,11 @@ export class PoolRenderer implements Renderer {
     return this.withWorkers(isSolo, async (pool, workers) => {
       signal.throwIfAborted();
       const team = { pool, workers, priority: this.priority };
-      const strips = planStrips(request, workers.length, DEFAULT_MEMORY_BUDGET);
+      const { open, binBytes } = await this.chooseSource(request);
+      const strips = planStrips(request, workers.length, DEFAULT_MEMORY_BUDGET, binBytes);
       const pixels = new Uint8Array(4 * area);
       const parts: (Emptiness | null)[] = [];
-      for await (const drawing of drawStrips(request, { team, strips, open: this.open, signal })) {
+      for await (const drawing of drawStrips(request, { team, strips, open, signal })) {
         pixels.set(drawing.pixels, 4 * width * strips[parts.length].top);
         parts.push(drawing.emptiness);
       }

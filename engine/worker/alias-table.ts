@@ -1,3 +1,5 @@
+import type { Transform } from '@/flame/schema';
+
 export interface AliasSlot {
   /** The chance of the slot's own index; otherwise `alias` wins. */
   share: number;
@@ -21,4 +23,10 @@ export function aliasTable(weights: readonly number[], slots: number): AliasSlot
     (table[donor].share < 1 ? small : large).push(donor);
   }
   return table;
+}
+
+/** The weights of the transforms that follow this one. Undefined where they are the plain ones, or would all be 0. */
+export function followersOf({ xaos }: Transform, weights: readonly number[]): number[] | undefined {
+  const followers = xaos && weights.map((weight, next) => weight * (xaos[next] ?? 1));
+  return followers?.some(Boolean) ? followers : undefined;
 }

@@ -4,7 +4,7 @@ import { seededRandom, type Random } from '@/flame/seeded-random';
 import * as at from '../kernels/layout';
 import { CHANCE_UNIT, CHOICE, CHOICE_LOW_BITS, CHOICE_SLOTS, MAP, RECORD, TRANSFORM } from '../kernels/layout';
 import type { Machine } from '../machine';
-import { aliasTable } from './alias-table';
+import { aliasTable, followersOf } from './alias-table';
 import { passesOf } from './passes';
 import type { Run } from './protocol';
 
@@ -82,9 +82,8 @@ export function startRun(machine: Machine, { walk, inking, records, seeds }: Run
 
   transforms.forEach((transform, index) => {
     const address = addressOf(index);
-    const followers = transform.xaos && weights.map((weight, next) => weight * (transform.xaos?.[next] ?? 1));
-    // A row that leads nowhere falls back to the plain weights.
-    machine.setInt(address + TRANSFORM.choices, followers?.some(Boolean) ? tables.choices(followers) : plainChoices);
+    const followers = followersOf(transform, weights);
+    machine.setInt(address + TRANSFORM.choices, followers ? tables.choices(followers) : plainChoices);
     machine.setInt(address + TRANSFORM.colorRow, inking.transforms[index].row * inking.colors);
     machine.setInt(address + TRANSFORM.chance, Math.round(inking.transforms[index].chance * CHANCE_UNIT));
     machine.setInt(address + TRANSFORM.list, at.LISTS + index * at.LIST_BYTES);

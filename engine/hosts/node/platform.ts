@@ -24,4 +24,7 @@ export const nodePlatform = (folder: string): Platform => ({
   loadVideo() {
     throw new Error('Video needs a browser. The command writes PNG frames with --loop.');
   },
+  loadGpu() {
+    throw new Error('The GPU needs a browser.');
+  },
 });

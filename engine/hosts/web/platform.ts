@@ -1,4 +1,5 @@
 import { toByteArray } from 'base64-js';
+import { gpuHandlers } from '../../gpu/jobs';
 import type { Platform } from '../../platform';
 import type { EngineSources } from '../../protocol';
 import { portOf, type MessageTarget } from '../port';
@@ -31,5 +32,6 @@ export function webPlatform(sources: EngineSources, carriesBytes: boolean): Plat
     },
     javascriptKernels: () => sources.javascriptKernels,
     loadVideo: () => new Function(`${sources.video};return video`)(),
+    loadGpu: (context) => gpuHandlers(context, JSON.parse(sources.glslFormulas)),
   };
 }
