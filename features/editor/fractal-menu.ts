@@ -1,6 +1,7 @@
 import Box from 'lucide-react-native/icons/box';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { showMenu } from '@/components';
+import { exportAction } from '@/features/files/export-fractal';
 import { addFractal } from '@/features/library/store';
 import { askToRename } from '@/features/library/tile-actions';
 import { push } from '@/features/navigation/routes';
@@ -17,6 +18,7 @@ export function showFractalMenu(): void {
   };
   void showMenu(fractal.name, [
     { label: 'Rename', icon: Pencil, run: () => askToRename(fractal) },
+    exportAction(fractal),
     ...(fractal.dimension === '2D' ? [convert] : []),
   ]);
 }

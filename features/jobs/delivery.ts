@@ -9,13 +9,13 @@ const fitsInPhotos = ({ fileName }: Job): boolean => /\.(png|mp4)$/.test(fileNam
 
 export const shareExport = (job: Job): Promise<void> => sharing.share(outputPath(job));
 
-function otherWaysOut(job: Job): MenuAction[] {
+export function otherWaysOut(path: string): MenuAction[] {
   return [
-    { label: 'Share', icon: Share, run: () => shareExport(job) },
+    { label: 'Share', icon: Share, run: () => sharing.share(path) },
     {
       label: 'Save to Files',
       icon: FolderDown,
-      run: async () => (await sharing.saveToFiles(outputPath(job))) && showSuccess('Saved to Files'),
+      run: async () => (await sharing.saveToFiles(path)) && showSuccess('Saved to Files'),
     },
   ];
 }
@@ -23,17 +23,17 @@ function otherWaysOut(job: Job): MenuAction[] {
 /** To the photo library, or as a download. Where that cannot be, it offers the other ways, and the file stays here. */
 async function deliver(job: Job): Promise<void> {
   if (!sharing.hasShareSheet) return shareExport(job).then(() => showSuccess(`Downloaded ${job.fileName}`));
-  if (!fitsInPhotos(job)) return void showMenu(`"${job.name}" is ready`, otherWaysOut(job));
+  if (!fitsInPhotos(job)) return void showMenu(`"${job.name}" is ready`, otherWaysOut(outputPath(job)));
   const saved = await sharing.saveToPhotos(outputPath(job)).catch(() => undefined);
   if (saved) return showSuccess('Saved to Photos');
-  void showMenu(saved === false ? 'No access to Photos' : 'Photos could not save it', otherWaysOut(job));
+  void showMenu(saved === false ? 'No access to Photos' : 'Photos could not save it', otherWaysOut(outputPath(job)));
 }
 
 export async function saveExport(job: Job): Promise<unknown> {
   if (!sharing.hasShareSheet || !fitsInPhotos(job)) return deliver(job);
   return showMenu(job.name, [
     { label: 'Save to Photos', icon: ImageDown, run: () => deliver(job) },
-    ...otherWaysOut(job),
+    ...otherWaysOut(outputPath(job)),
   ]);
 }
 

@@ -42,7 +42,7 @@ export interface JobRequest extends Size, Pick<Job, 'type' | 'name' | 'sourceId'
 const unfinished = new Map<string, { controller: AbortController; bytesNeeded: number; ended: Promise<void> }>();
 let lastInLine: Promise<unknown> = Promise.resolve();
 
-async function checkSpace(bytesNeeded: number): Promise<void> {
+export async function checkSpace(bytesNeeded: number): Promise<void> {
   const free = await files.freeBytes();
   if (free >= bytesNeeded) return;
   throw new Refusal(

@@ -1,6 +1,7 @@
 import Square from 'lucide-react-native/icons/square';
 import type { MenuAction } from '@/components';
 import { blankFractal } from '@/flame/defaults';
+import { IMPORT_ACTIONS } from '../files/import-fractals';
 import { openEditor } from './open-editor';
 import { addFractal } from './store';
 
@@ -12,4 +13,5 @@ export const STARTERS: MenuAction[] = [
     icon: Square,
     run: async () => openEditor((await addFractal(blankFractal())).id),
   },
+  ...IMPORT_ACTIONS,
 ];

@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { askForName, confirm, type MenuAction } from '@/components';
 import type { Fractal } from '@/flame/schema';
+import { exportAction } from '../files/export-fractal';
 import { deleteFractal, directUsersOf, duplicateFractal, renameFractal } from './store';
 
 const USERS_NAMED = 8;
@@ -29,6 +30,7 @@ export function tileActions(fractal: Fractal): MenuAction[] {
   return [
     { label: 'Rename', icon: Pencil, run: () => askToRename(fractal) },
     { label: 'Duplicate', icon: Copy, run: () => duplicateFractal(fractal.id) },
+    exportAction(fractal),
     { label: 'Delete', icon: Trash, destructive: true, run: () => askToDelete(fractal) },
   ];
 }

@@ -1,7 +1,10 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Search from 'lucide-react-native/icons/search';
 import { memo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import {
+  attempt,
+  Button,
   EmptyState,
   GradientBar,
   matchesSearch,
@@ -9,17 +12,25 @@ import {
   ScrollingGrid,
   SearchField,
   Sheet,
+  showNotice,
   Text,
   Touchable,
 } from '@/components';
 import { applyEdit, useSession } from '@/features/editor/store';
+import { pickPaletteFile, type PaletteFile } from '@/features/files/import-palettes';
 import { paletteOf } from '@/flame/edits';
+import type { Note } from '@/flame/formats';
 import { PALETTES } from '@/flame/palettes';
 import type { Palette } from '@/flame/schema';
 import { gradientColors } from '../gradient-colors';
 import { currentPalette, onPalette } from '../palette-editing';
 
-type NamedPalette = (typeof PALETTES)[number];
+/** One from a file has a report. */
+type NamedPalette = (typeof PALETTES)[number] & { report?: Note[] };
+
+function take({ palette, report = [] }: NamedPalette): void {
+  if (applyEdit(onPalette(() => palette)) && report.length > 0) showNotice(report.map(({ text }) => text).join(' '));
+}
 
 const hasSameStops = (a: Palette, b: Palette): boolean =>
   a.stops.length === b.stops.length &&
@@ -35,7 +46,8 @@ interface SwatchProps {
   onChosen?(): void;
 }
 
-const Swatch = memo(function Swatch({ named: { name, palette }, selected, className, onChosen }: SwatchProps) {
+const Swatch = memo(function Swatch({ named, selected, className, onChosen }: SwatchProps) {
+  const { name, palette } = named;
   return (
     <Touchable
       role="radio"
@@ -43,7 +55,7 @@ const Swatch = memo(function Swatch({ named: { name, palette }, selected, classN
       aria-checked={selected}
       className={className}
       onPress={() => {
-        applyEdit(onPalette(() => palette));
+        take(named);
         onChosen?.();
       }}
     >
@@ -78,26 +90,45 @@ export function PaletteStrip() {
   );
 }
 
-function PaletteList({ onChosen }: { onChosen(): void }) {
+function PaletteList({ palettes, onChosen }: { palettes: readonly NamedPalette[]; onChosen(): void }) {
   const [search, setSearch] = useState('');
-  const [current] = useState(() => nameOf(currentPalette()));
+  const [current] = useState(currentPalette);
   return (
     <>
       <SearchField label="Search palettes" value={search} onChange={setSearch} className="mx-5 mb-2" />
       <ScrollingGrid
-        items={PALETTES.filter(({ name }) => matchesSearch(name, search))}
+        items={palettes.filter(({ name }) => matchesSearch(name, search))}
         columns={2}
-        keyOf={({ name }) => name}
-        renderItem={(named) => <Swatch named={named} selected={named.name === current} onChosen={onChosen} />}
+        renderItem={(named) => (
+          <Swatch named={named} selected={hasSameStops(named.palette, current)} onChosen={onChosen} />
+        )}
         ListEmptyComponent={<EmptyState icon={Search} title="No such palette" message="Try part of its name." />}
       />
     </>
   );
 }
 
-export const showPalettePicker = (): Promise<void> =>
-  prompt((close, open) => (
-    <Sheet open={open} title="Palettes" onClose={close}>
-      <PaletteList onChosen={close} />
+function PaletteSheet({ open, onClose }: { open: boolean; onClose(): void }) {
+  const [file, setFile] = useState<PaletteFile>();
+
+  async function importFile(): Promise<void> {
+    const picked = await pickPaletteFile();
+    if (picked?.palettes.length !== 1) return setFile(picked ?? file);
+    take(picked.palettes[0]);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      open={open}
+      title={file?.title ?? 'Palettes'}
+      onClose={onClose}
+      actions={<Button label="Import" icon={FolderOpen} size="pill" onPress={() => attempt(importFile)} />}
+    >
+      <PaletteList key={file?.title} palettes={file?.palettes ?? PALETTES} onChosen={onClose} />
     </Sheet>
-  ));
+  );
+}
+
+export const showPalettePicker = (): Promise<void> =>
+  prompt((close, open) => <PaletteSheet open={open} onClose={close} />);
