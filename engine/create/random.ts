@@ -1,4 +1,4 @@
-import { proposeFractal, randomStyle, type StyleId } from '@/flame/random';
+import { proposeFractal, styleForSeed, type StyleId } from '@/flame/random';
 import { Refusal } from '@/flame/refusal';
 import type { Fractal } from '@/flame/schema';
 import { seededRandom } from '@/flame/seeded-random';
@@ -19,7 +19,7 @@ export async function randomFractal(
   seed: number,
   chosen?: StyleId,
 ): Promise<{ fractal: Fractal; style: StyleId }> {
-  const style = chosen ?? randomStyle(seededRandom(seed));
+  const style = chosen ?? styleForSeed(seed);
   const sound: Trial[] = [];
   for (let round = 0; round < ROUNDS; round++) {
     const trials = Array.from({ length: CANDIDATES_PER_ROUND }, (_, index) =>

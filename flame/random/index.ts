@@ -2,7 +2,7 @@ import { DEFAULT_CAMERA, DEFAULT_RENDER, newFractal, newLayer } from '../default
 import { layerInDimension, reversePalette } from '../edits';
 import { PALETTES, randomPalette } from '../palettes';
 import type { Fractal, Palette } from '../schema';
-import type { Random } from '../seeded-random';
+import { seededRandom, type Random } from '../seeded-random';
 import { STYLE_IDS, STYLES, type StyleId } from './styles';
 
 export { STYLE_IDS, STYLES, type StyleId };
@@ -25,8 +25,8 @@ const MOODS = [
 ];
 
 /** Never a 3D one: that is always a choice. */
-export const randomStyle = (random: Random): StyleId =>
-  random.pick(STYLE_IDS.filter((id) => STYLES[id].dimension === '2D'));
+export const styleForSeed = (seed: number): StyleId =>
+  seededRandom(seed).pick(STYLE_IDS.filter((id) => STYLES[id].dimension === '2D'));
 
 function pickColors(random: Random): { name: string; palette: Palette } {
   const { name, palette } = random.chance(0.2)

@@ -7,7 +7,7 @@ import { cameraSchema, renderSettingsSchema, type Fractal } from '@/flame/schema
 import { nameField, numberField } from '@/flame/schema/fields';
 import { VARIATION_NAMES, variationNamed } from '@/flame/variations';
 import type { Draft } from '../draft';
-import { fields, method, refer, toPalette, type Kind, type Members } from '../members';
+import { fields, method, property, refer, toPalette, type Kind, type Members } from '../members';
 import { LAYER_FIELDS, layerMembers } from './layer';
 import { transformMembers } from './transform';
 
@@ -21,10 +21,13 @@ function fractalMembers(draft: Draft): Members {
   }
 
   return {
-    ...fields(
-      { name: nameField },
-      () => draft.fractal,
-      (change) => draft.edit((fractal) => ({ ...fractal, ...change })),
+    name: property(
+      nameField,
+      () => draft.fractal.name,
+      (name) => {
+        if (!draft.isNew) throw new Refusal('Only a creating script names its fractal. Use Rename in the Library.');
+        draft.edit((fractal) => ({ ...fractal, name }));
+      },
     ),
     dimension: { get: () => draft.fractal.dimension },
     palette: {
