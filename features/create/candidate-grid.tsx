@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
-import { Banner, Grid, PictureTile, type PictureTileProps } from '@/components';
+import { Banner, Grid, PictureTile } from '@/components';
+import type { PictureTileProps } from '@/components/picture-grid';
 import type { EngineResult } from './use-engine-result';
 
 interface CandidateGridProps<Candidate> extends EngineResult<Candidate[]> {

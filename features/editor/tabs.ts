@@ -1,10 +1,16 @@
+import Code from 'lucide-react-native/icons/code';
+import Dna from 'lucide-react-native/icons/dna';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Pyramid from 'lucide-react-native/icons/pyramid';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Triangle from 'lucide-react-native/icons/triangle';
 import type { ComponentType } from 'react';
 import type { Glyph } from '@/components';
+import { BreederPanel } from '@/features/breeder/breeder-panel';
 import { ModellerPanel } from '@/features/modeller/modeller-panel';
+import { ScriptPanel } from '@/features/script/script-panel';
 import { TransformsPanel } from '@/features/transforms/transforms-panel';
+import { VariantsPanel } from '@/features/variants/variants-panel';
 import { EditPanel } from './components/edit-panel';
 
 export interface EditorTab {
@@ -22,5 +28,8 @@ export interface EditorTab {
 export const EDITOR_TABS: EditorTab[] = [
   { name: 'Edit', icon: SlidersHorizontal, Panel: EditPanel },
   { name: 'Transforms', icon: Triangle, Panel: TransformsPanel },
+  { name: 'Variants', icon: Grid3x3, Panel: VariantsPanel, tall: true },
+  { name: 'Breeder', icon: Dna, Panel: BreederPanel, tall: true },
+  { name: 'Script', icon: Code, Panel: ScriptPanel },
   { name: '3D Modeller', short: '3D', icon: Pyramid, Panel: ModellerPanel, only3D: true },
 ];
