@@ -23,6 +23,8 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.js'],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    // As Metro resolves it: the worklets in its CommonJS build capture all of react-native.
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     ...moduleNameMapper,
   },
   transformIgnorePatterns: [

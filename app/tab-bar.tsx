@@ -1,11 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { MotiView } from 'moti';
 import { View } from 'react-native';
-import { Icon, Text, Touchable, type Glyph } from '@/components';
+import { Icon, MotionView, Text, Touchable, type Glyph } from '@/components';
 import { MOTION } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useColors } from '@/hooks/use-theme';
-import { useTiming } from '@/hooks/use-timing';
 
 const INDICATOR_WIDTH = 48;
 
@@ -13,7 +11,6 @@ const INDICATOR_WIDTH = 48;
 export function TabBar({ state, navigation, insets, icons }: BottomTabBarProps & { icons: Glyph[] }) {
   const { wide, width } = useLayout();
   const colors = useColors();
-  const transition = useTiming(MOTION.tab);
 
   const tabs = state.routes.map(({ key, name }, index) => {
     const selected = index === state.index;
@@ -53,9 +50,9 @@ export function TabBar({ state, navigation, insets, icons }: BottomTabBarProps &
   }
   return (
     <View className="border-t border-line bg-page" style={{ paddingBottom: insets.bottom }}>
-      <MotiView
+      <MotionView
         animate={{ translateX: ((state.index + 0.5) * width) / tabs.length - INDICATOR_WIDTH / 2 }}
-        transition={transition}
+        duration={MOTION.tab}
         style={{ position: 'absolute', top: -1, width: INDICATOR_WIDTH, height: 2, backgroundColor: colors.primary }}
       />
       <View role="tablist" className="flex-row">

@@ -18,6 +18,7 @@ export { Header } from './layout/header';
 export { Row } from './layout/row';
 export { Screen } from './layout/screen';
 export { ScrollArea } from './layout/scroll-area';
+export { MotionView } from './motion-view';
 export { Dialog } from './overlays/dialog';
 export { MenuButton, showMenu, type MenuAction } from './overlays/menu';
 export { prompt } from './overlays/prompt-host';

@@ -31,6 +31,8 @@ interface CommonProps extends Omit<TouchableProps, 'children'> {
 
 export interface ButtonProps extends CommonProps {
   icon?: Glyph;
+  /** Lighter text after the label, such as an estimate. */
+  detail?: string;
   /** `bar` is a screen's main action, at its foot; `pill` sits in a header. */
   size?: 'bar' | 'regular' | 'pill';
 }
@@ -41,11 +43,12 @@ function Mark({ icon, busy, tone, size }: { icon?: Glyph; busy?: boolean; tone: 
   return icon ? <Icon as={icon} size={size} tone={tone} /> : null;
 }
 
-export function Button({ label, icon, variant = 'secondary', size = 'regular', busy, ...props }: ButtonProps) {
+export function Button({ label, icon, detail, variant = 'secondary', size = 'regular', busy, ...props }: ButtonProps) {
   const tone = TONES[variant];
   return (
     <Touchable
       label={label}
+      accessibilityHint={detail}
       aria-busy={busy}
       {...props}
       disabled={props.disabled || busy}
@@ -56,6 +59,11 @@ export function Button({ label, icon, variant = 'secondary', size = 'regular', b
         <Text variant={size === 'bar' ? 'row' : 'label'} tone={tone} className="shrink text-center font-semibold">
           {label}
         </Text>
+        {detail ? (
+          <Text tone={tone} numberOfLines={1} className="shrink opacity-80">
+            {detail}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );

@@ -1,21 +1,19 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { MotiView } from 'moti';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { MOTION } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
-import { useTiming } from '@/hooks/use-timing';
 import { Icon } from '../icon';
 import { Text } from '../text';
 import type { ChoiceProps } from './option';
 import { Touchable } from './touchable';
+import { MotionView } from '../motion-view';
 
 const INSET = 3;
 
 export function SegmentedControl<Value>({ label, options, value, onChange, className }: ChoiceProps<Value>) {
   const [width, setWidth] = useState(0);
   const colors = useColors();
-  const transition = useTiming(MOTION.segment);
   const chosen = options.findIndex((option) => option.value === value);
   const segment = width / options.length;
 
@@ -27,9 +25,9 @@ export function SegmentedControl<Value>({ label, options, value, onChange, class
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && chosen >= 0 && (
-        <MotiView
+        <MotionView
           animate={{ translateX: chosen * segment }}
-          transition={transition}
+          duration={MOTION.segment}
           style={{
             position: 'absolute',
             top: INSET,

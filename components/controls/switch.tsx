@@ -1,10 +1,9 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { MotiView } from 'moti';
 import { View } from 'react-native';
 import { MOTION } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
-import { useTiming } from '@/hooks/use-timing';
 import { Row, type RowProps } from '../layout/row';
+import { MotionView } from '../motion-view';
 
 interface SwitchProps extends Pick<RowProps, 'label' | 'caption' | 'icon' | 'disabled'> {
   value: boolean;
@@ -14,13 +13,12 @@ interface SwitchProps extends Pick<RowProps, 'label' | 'caption' | 'icon' | 'dis
 /** A labelled row, all of which flips the switch. */
 export function Switch({ value, onChange, ...row }: SwitchProps) {
   const colors = useColors();
-  const transition = useTiming(MOTION.toggle);
   return (
     <Row {...row} role="switch" aria-checked={value} onPress={() => onChange(!value)}>
       <View className={cn('h-7 w-12 rounded-full p-[3px]', value ? 'bg-primary' : 'bg-track')}>
-        <MotiView
+        <MotionView
           animate={{ translateX: value ? 20 : 0 }}
-          transition={transition}
+          duration={MOTION.toggle}
           style={{ width: 22, height: 22, borderRadius: 11, backgroundColor: value ? colors['on-primary'] : 'white' }}
         />
       </View>

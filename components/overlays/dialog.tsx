@@ -1,11 +1,10 @@
-import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { MOTION } from '@/constants/theme';
-import { useTiming } from '@/hooks/use-timing';
 import { Text } from '../text';
 import { Overlay } from './overlay';
+import { MotionView } from '../motion-view';
 
 interface DialogProps {
   title: string;
@@ -17,14 +16,13 @@ interface DialogProps {
 }
 
 export function Dialog({ title, message, onDismiss, buttons, children }: DialogProps) {
-  const transition = useTiming(MOTION.dialog);
   return (
     <Overlay label={title} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1, justifyContent: 'center' }}>
-        <MotiView
+        <MotionView
           from={{ opacity: 0, scale: 0.96 }}
           animate={{ opacity: 1, scale: 1 }}
-          transition={transition}
+          duration={MOTION.dialog}
           style={{ alignSelf: 'center', width: '88%', maxWidth: 400, maxHeight: '85%' }}
         >
           <View className="shrink gap-4 rounded-xl bg-raised p-5">
@@ -35,7 +33,7 @@ export function Dialog({ title, message, onDismiss, buttons, children }: DialogP
             </ScrollView>
             <View className="flex-row gap-2">{buttons}</View>
           </View>
-        </MotiView>
+        </MotionView>
       </KeyboardAvoidingView>
     </Overlay>
   );

@@ -1,11 +1,10 @@
 import { OverlayContainer } from '@gluestack-ui/core/overlay/aria';
 import { FocusScope } from '@gluestack-ui/utils/aria';
-import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { MOTION } from '@/constants/theme';
 import { useDismissKey } from '@/hooks/use-dismiss-key';
-import { useTiming } from '@/hooks/use-timing';
+import { MotionView } from '../motion-view';
 
 interface OverlayProps {
   label: string;
@@ -21,16 +20,15 @@ interface OverlayProps {
  * a picker, a share sheet or a second modal while one is closing. Its children see only the root's contexts.
  */
 export function Overlay({ label, onDismiss, leaving, children }: OverlayProps) {
-  const transition = useTiming(MOTION.dialog);
   useDismissKey(onDismiss);
   return (
     <OverlayContainer>
       <FocusScope contain restoreFocus autoFocus>
         <View role="dialog" aria-modal aria-label={label} className="flex-1" onAccessibilityEscape={onDismiss}>
-          <MotiView
+          <MotionView
             from={{ opacity: 0 }}
             animate={{ opacity: leaving ? 0 : 1 }}
-            transition={transition}
+            duration={MOTION.dialog}
             style={StyleSheet.absoluteFill}
           >
             <Pressable
@@ -39,7 +37,7 @@ export function Overlay({ label, onDismiss, leaving, children }: OverlayProps) {
               className="flex-1 bg-black/60 web:cursor-default"
               onPress={onDismiss}
             />
-          </MotiView>
+          </MotionView>
           {children}
         </View>
       </FocusScope>

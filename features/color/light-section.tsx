@@ -5,11 +5,11 @@ import { setRender } from '@/flame/edits';
 import { LIMITS } from '@/flame/schema';
 
 /** How density becomes light. None of it iterates again, so the preview follows at once. */
-export function LightSection() {
+export function LightCards() {
   const render = useSession(({ fractal }) => fractal.render);
   const transparent = render.background === 'transparent';
   return (
-    <ScrollArea>
+    <>
       <Card>
         <Slider
           log
@@ -33,6 +33,14 @@ export function LightSection() {
         />
         {!transparent && <ColorRow label="Background" value={render.background} {...editingRender('background')} />}
       </Card>
+    </>
+  );
+}
+
+export function LightSection() {
+  return (
+    <ScrollArea>
+      <LightCards />
     </ScrollArea>
   );
 }

@@ -22,7 +22,7 @@ export function otherWaysOut(path: string): MenuAction[] {
 
 /** To the photo library, or as a download. Where that cannot be, it offers the other ways, and the file stays here. */
 async function deliver(job: Job): Promise<void> {
-  if (!sharing.hasShareSheet) return shareExport(job).then(() => showSuccess(`Downloaded ${job.fileName}`));
+  if (!sharing.hasShareSheet) return shareExport(job).then(() => showSuccess(`Downloaded "${job.name}"`));
   if (!fitsInPhotos(job)) return void showMenu(`"${job.name}" is ready`, otherWaysOut(outputPath(job)));
   const saved = await sharing.saveToPhotos(outputPath(job)).catch(() => undefined);
   if (saved) return showSuccess('Saved to Photos');

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { DEFAULT_MEMORY_BUDGET, HostLost } from '@/engine/protocol';
 import type { Size } from '@/flame/camera';
 import { newId } from '@/flame/defaults';
@@ -103,9 +104,19 @@ export async function startJob(request: JobRequest): Promise<string> {
   const { type, name, sourceId, width, height, bytesNeeded } = request;
   await checkSpace([...unfinished.values()].reduce((sum, ahead) => sum + ahead.bytesNeeded, bytesNeeded));
   const job: Job = {
-    ...{ version: FORMAT_VERSION, id: newId(), type, name, sourceId, width, height },
-    ...{ state: 'queued', error: null, notice: null, bytes: 0 },
-    fileName: fileNameFor(name, request.extension),
+    version: FORMAT_VERSION,
+    id: newId(),
+    type,
+    name,
+    sourceId,
+    width,
+    height,
+    state: 'queued',
+    error: null,
+    notice: null,
+    bytes: 0,
+    // With the time, so that a second render can be saved into the same folder.
+    fileName: fileNameFor(name, request.extension, dayjs().format('-YYYYMMDD-HHmmss')),
     updatedAt: new Date().toISOString(),
   };
   const controller = new AbortController();

@@ -68,6 +68,7 @@ export async function deleteFractal(id: string): Promise<void> {
   const source = existing(id);
   fractals.stage(...users.map((user) => embedSource(user, source)));
   if (users.length > 0 && !(await fractals.flush({ quiet: true }))) {
+    fractals.stage(...users);
     throw new Refusal(`"${source.name}" was not deleted, because the fractals that use it could not be saved.`);
   }
   await fractals.remove(id);

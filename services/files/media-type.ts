@@ -13,7 +13,7 @@ export const mediaTypeOf = (path: string): string =>
   TYPES[path.slice(path.lastIndexOf('.') + 1)] ?? 'application/octet-stream';
 
 /** A title as a file name that every system takes, and that needs no escaping in a path. */
-export function fileNameFor(title: string, extension: string): string {
+export function fileNameFor(title: string, extension: string, suffix = ''): string {
   const words = title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['fractal'];
-  return `${[...words.join('-')].slice(0, 48).join('')}.${extension}`;
+  return `${[...words.join('-')].slice(0, 48).join('')}${suffix}.${extension}`;
 }

@@ -26,6 +26,8 @@ export interface Kind<Record> {
 /** Reads and writes records as generations on a shelf. A generation is never written over. Calls must not overlap. */
 export function openArchive<Record extends StoredRecord>(shelf: Shelf, { noun, schema }: Kind<Record>) {
   const known = new Map<string, string[]>();
+  /** Generations that cannot be opened, and have been reported. */
+  const passedOver = new Set<string>();
   const baseOf = (id: string): string => known.get(id)?.[0] ?? '';
 
   function decode(text: string): Record | 'damaged' | 'newer' {
@@ -51,14 +53,15 @@ export function openArchive<Record extends StoredRecord>(shelf: Shelf, { noun, s
   }
 
   async function setAside(name: string): Promise<void> {
-    // If it cannot be moved it stays where it is, and is reported again next time.
-    await shelf.setAside(name).catch(() => {});
+    // If it cannot be moved it stays where it is, and is reported again at the next launch.
+    await shelf.setAside(name).catch(() => passedOver.add(name));
   }
 
   async function newestSound([id, names]: Listing, text: string | undefined): Promise<Record | undefined> {
-    if (text === undefined) return undefined;
+    if (text === undefined || passedOver.has(names[0])) return undefined;
     const record = decode(text);
     if (record === 'newer') {
+      passedOver.add(names[0]);
       reportFinding(`A ${noun} saved by a newer version of the app was left untouched. Update to open it.`);
       return undefined;
     }

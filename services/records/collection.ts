@@ -170,6 +170,18 @@ export function openCollection<Record extends StoredRecord>(
     }));
   }
 
+  function remove(id: string): Promise<void> {
+    const doomed = getState().records.get(id);
+    return inTurn(async () => {
+      await archive.remove(id);
+      const { records, pending } = getState();
+      const current = records.get(id);
+      // A change that came after the delete was asked for is newer than that wish.
+      if (current && current !== doomed) stage(current);
+      else setState({ records: without(records, [id]), pending: without(pending, [id]) });
+    });
+  }
+
   const stamped = (record: Record): Record => ({ ...record, updatedAt: new Date().toISOString() });
 
   return {
@@ -191,11 +203,7 @@ export function openCollection<Record extends StoredRecord>(
       await flush();
       return getState().pending.get(record.id) !== 'failed';
     },
-    remove: (id: string): Promise<void> =>
-      inTurn(async () => {
-        await archive.remove(id);
-        setState(({ records, pending }) => ({ records: without(records, [id]), pending: without(pending, [id]) }));
-      }),
+    remove,
     /** Takes in what other tabs have saved or deleted. Records with unsaved changes keep them. */
     refresh: (): Promise<void> => load().then(readShelf),
   };

@@ -9,11 +9,7 @@ interface Reports {
 
 export const useRecordReports = create<Reports>(() => ({ findings: [] }));
 
-const reported = new Set<string>();
-
 export function reportFinding(finding: string): void {
-  if (reported.has(finding)) return;
-  reported.add(finding);
   useRecordReports.setState(({ findings }) => ({ findings: [...findings, finding] }));
 }
 

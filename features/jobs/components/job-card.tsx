@@ -24,6 +24,8 @@ function statusOf({ state }: Job, progress?: Progress): string {
 /** An unfinished job's bar, time left and Cancel button. */
 export function JobProgress({ job }: { job: Job }) {
   const progress = useProgress((all) => all[job.id]);
+  const queuedAfter = useProgress((all) => Object.keys(all).length - 1);
+  const more = queuedAfter > 0 && job.state === 'running' ? ` · ${queuedAfter} queued` : '';
   return (
     <View className="flex-1 flex-row items-center gap-3">
       <View className="flex-1 gap-1.5">
@@ -32,7 +34,7 @@ export function JobProgress({ job }: { job: Job }) {
             {job.name}
           </Text>
           <Text variant="caption" tone="muted" style={{ fontVariant: ['tabular-nums'] }}>
-            {statusOf(job, progress)}
+            {statusOf(job, progress) + more}
           </Text>
         </View>
         <ProgressBar label={`Rendering ${job.name}`} value={progress?.share ?? 0} />

@@ -7,7 +7,9 @@ import { fractals } from '../store';
 
 /** What storage has to tell: saves that failed, and one finding at a time. */
 export function Findings() {
-  const finding = useRecordReports(({ findings }) => findings[0]);
+  const findings = useRecordReports((reports) => reports.findings);
+  const [finding] = findings;
+  const alike = findings.filter((other) => other === finding).length - 1;
   const unsaved = fractals.useStore(({ pending }) => [...pending.values()].includes('failed'));
   if (!finding && !unsaved) return null;
   return (
@@ -18,7 +20,7 @@ export function Findings() {
         </Banner>
       )}
       {finding && (
-        <Banner icon={TriangleAlert} message={finding}>
+        <Banner icon={TriangleAlert} message={alike > 0 ? `${finding} The same goes for ${alike} more.` : finding}>
           <IconButton icon={X} label="Dismiss" tone="muted" onPress={() => dismissFinding(finding)} />
         </Banner>
       )}

@@ -1,0 +1,14 @@
+import { AppState } from 'react-native';
+
+const listeners = new Set();
+
+AppState.currentState = 'active';
+AppState.addEventListener = (_type, listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
+
+export function setAppState(state) {
+  AppState.currentState = state;
+  [...listeners].forEach((listener) => listener(state));
+}
