@@ -1,6 +1,7 @@
 import Code from 'lucide-react-native/icons/code';
 import Dna from 'lucide-react-native/icons/dna';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import ImageDown from 'lucide-react-native/icons/image-down';
 import Pyramid from 'lucide-react-native/icons/pyramid';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Triangle from 'lucide-react-native/icons/triangle';
@@ -8,6 +9,7 @@ import type { ComponentType } from 'react';
 import type { Glyph } from '@/components';
 import { BreederPanel } from '@/features/breeder/breeder-panel';
 import { ModellerPanel } from '@/features/modeller/modeller-panel';
+import { RenderPanel } from '@/features/render/render-panel';
 import { ScriptPanel } from '@/features/script/script-panel';
 import { TransformsPanel } from '@/features/transforms/transforms-panel';
 import { VariantsPanel } from '@/features/variants/variants-panel';
@@ -32,4 +34,5 @@ export const EDITOR_TABS: EditorTab[] = [
   { name: 'Breeder', icon: Dna, Panel: BreederPanel, tall: true },
   { name: 'Script', icon: Code, Panel: ScriptPanel },
   { name: '3D Modeller', short: '3D', icon: Pyramid, Panel: ModellerPanel, only3D: true },
+  { name: 'Render', icon: ImageDown, Panel: RenderPanel },
 ];
