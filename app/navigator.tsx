@@ -6,6 +6,8 @@ import { EditorScreen } from '@/features/editor/editor-screen';
 import { ExportsScreen } from '@/features/jobs/exports-screen';
 import { ViewerScreen } from '@/features/jobs/viewer-screen';
 import { navigation, type Routes } from '@/features/navigation/routes';
+import { LicencesScreen } from '@/features/settings/licences-screen';
+import { PushedStoreScreen } from '@/features/store/store-screen';
 import { useColors, useScheme } from '@/hooks/use-theme';
 import { RootTabs } from './root-tabs';
 
@@ -30,6 +32,8 @@ export function Navigator() {
         <Stack.Screen name="Tabs" component={RootTabs} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Exports" component={ExportsScreen} options={{ gestureEnabled: true }} />
+        <Stack.Screen name="AddOns" component={PushedStoreScreen} options={{ gestureEnabled: true }} />
+        <Stack.Screen name="Licences" component={LicencesScreen} options={{ gestureEnabled: true }} />
         <Stack.Screen name="Viewer" component={ViewerScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,10 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { LibraryScreen } from '@/features/library/library-screen';
+import { SettingsScreen } from '@/features/settings/settings-screen';
+import { StoreScreen } from '@/features/store/store-screen';
 import { useLayout } from '@/hooks/use-layout';
 import { TabBar } from './tab-bar';
 
-const TABS = [{ name: 'Library', icon: LayoutGrid, component: LibraryScreen }];
+const TABS = [
+  { name: 'Library', icon: LayoutGrid, component: LibraryScreen },
+  { name: 'Store', icon: ShoppingBag, component: StoreScreen },
+  { name: 'Settings', icon: Settings, component: SettingsScreen },
+];
 
 const Tabs = createBottomTabNavigator();
 

@@ -2,6 +2,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { attempt, ControlProviders, showError } from '@/components';
 import { settleAbandonedJobs } from '@/features/jobs/store';
+import { startSettings } from '@/features/settings/store';
+import { startShop } from '@/features/store/shop';
 import { EngineHostView } from '@/services/engine';
 import { useRecordReports } from '@/services/records';
 import { CrashGuard } from './crash-guard';
@@ -13,6 +15,8 @@ void SplashScreen.preventAutoHideAsync();
 function App() {
   useEffect(() => {
     SplashScreen.hide();
+    startShop();
+    startSettings();
     void attempt(settleAbandonedJobs);
     return useRecordReports.subscribe(({ failure }, before) => failure !== before.failure && showError(failure));
   }, []);

@@ -2,6 +2,7 @@
 import { existsSync, mkdirSync, readdirSync, renameSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { listLicences } from './list-licences.mjs';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const inBuild = (...path) => join(root, 'build', ...path);
@@ -96,5 +97,6 @@ if (!isFresh()) {
   const webEngine = { ...sources, engine: await forWeb('engine/hosts/web/engine.ts') };
   writeModule('web-sources', 'WEB_SOURCES', 'Record<string, string>', webEngine);
   writeModule('phone-page', 'PHONE_PAGE', 'string', phonePage(await forWeb('engine/hosts/phone/engine.ts'), sources));
+  write(inBuild('licences.json'), JSON.stringify(listLicences(root)));
   write(STAMP, '');
 }

@@ -36,6 +36,7 @@ export function engineHandlers(context: JobContext): Handlers<EngineMethods> {
       keeper.start();
       return { threads: keeper.threads, cores: platform.cores, simd: 'wasm' in (await keeper.code) };
     },
+    echo: (bytes) => bytes,
     ...previewJobs(context),
     ...fileJobs(),
     ...videoJobs(context),

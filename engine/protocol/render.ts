@@ -69,6 +69,8 @@ export const DEFAULT_MEMORY_BUDGET = 300 * 2 ** 20;
 export interface RenderMethods {
   /** Also serves as a ping. Without `threads`, it changes nothing. */
   configure: Method<{ threads?: number }, { threads: number; cores: number; simd: boolean }>;
+  /** For timing the way to the host and back. */
+  echo: Method<Uint8Array, Uint8Array>;
   /**
    * Sends frames that refine until `quality`. Layers that did not change keep their samples, and a change of tone
    * alone iterates nothing. A new request for a view ends the one before once that has sent its first frame.

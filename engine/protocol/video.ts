@@ -39,6 +39,8 @@ export interface EncodeRequest {
   loudness: Uint8Array | null;
   plan: VideoPlan;
   from: Checkpoint;
+  /** A session of `holdGpuSession`. */
+  gpu?: string;
 }
 
 /** `checkpoint` holds once the bytes are written. */

@@ -8,13 +8,16 @@ import { planVideo } from './plan';
 import { previewAnimation } from './preview';
 
 /** The entry of the video bundle, which needs a browser. */
-export function videoHandlers({ renderer, exportRenderer, keeper }: JobContext): Handlers<VideoMethods> {
+export function videoHandlers({ renderer, exportRenderer, gpuRenderer, keeper }: JobContext): Handlers<VideoMethods> {
   return {
     planVideo: ({ animation }) => planVideo(animation),
     estimateVideo: async ({ animation }, { signal }) => ({
       seconds: await estimateSeconds(renderer, animation, signal),
     }),
-    encodeVideo: (request, call) => encodeVideo(exportRenderer, request, call).finally(() => keeper.retire()),
+    encodeVideo: (request, call) =>
+      encodeVideo(request.gpu ? gpuRenderer(request.gpu) : exportRenderer, request, call).finally(() =>
+        keeper.retire(),
+      ),
     packVideo,
     previewAnimation: ({ animation }, call) => previewAnimation(renderer, animation, call),
     analyseAudio: ({ bytes }, { emit }) => analyseAudio((start, end) => emit({ read: 'audio', start, end }), bytes),

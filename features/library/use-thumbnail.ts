@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { HostLost } from '@/engine/protocol';
 import { referencedIds } from '@/flame/sub-flames';
 import { files } from '@/services/files';
+import { useCacheClearings } from '@/services/render-cache';
 import { savePicture } from '@/services/saved-picture';
 import { fractals, thumbnailFolder, withSubFlames } from './store';
 
@@ -37,6 +38,7 @@ interface Thumbnail {
 /** A library fractal's thumbnail: from the cache, or drawn and cached if it is not there. */
 export function useThumbnail({ id, thumbnailUri }: { id: string; thumbnailUri: string }): Thumbnail {
   const [thumbnail, setThumbnail] = useState<Thumbnail>({});
+  const clearings = useCacheClearings();
   useEffect(() => {
     const controller = new AbortController();
     const show = (result: Thumbnail): void => void (controller.signal.aborted || setThumbnail(result));
@@ -45,6 +47,6 @@ export function useThumbnail({ id, thumbnailUri }: { id: string; thumbnailUri: s
       () => show({ failed: true }),
     );
     return () => controller.abort();
-  }, [id, thumbnailUri]);
+  }, [id, thumbnailUri, clearings]);
   return thumbnail;
 }

@@ -5,6 +5,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type Routes = {
   Tabs: { screen: 'Library' | 'Store' | 'Settings' } | undefined;
   Editor: { fractalId: string };
+  /** The Store, over whatever led to it. */
+  AddOns: undefined;
+  Licences: undefined;
   Exports: undefined;
   Viewer: { jobId: string };
 };

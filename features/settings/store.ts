@@ -4,6 +4,8 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { isUnlocked } from '@/features/store';
 import { renderSettingsSchema, type RenderSettings } from '@/flame/schema';
+import { engine } from '@/services/engine';
+import { detectGpus } from '@/services/gpu';
 
 const settingsSchema = z.object({
   defaultDevice: renderSettingsSchema.shape.device.catch('cpu'),
@@ -11,7 +13,9 @@ const settingsSchema = z.object({
   threads: z.int().positive().nullable().catch(null),
 });
 
-export const useSettings = create<z.infer<typeof settingsSchema>>()(
+type Settings = z.infer<typeof settingsSchema>;
+
+export const useSettings = create<Settings>()(
   persist(() => settingsSchema.parse({}), {
     name: 'settings',
     storage: createJSONStorage(() => AsyncStorage),
@@ -22,3 +26,14 @@ export const useSettings = create<z.infer<typeof settingsSchema>>()(
 /** The device that a new fractal starts with. */
 export const defaultDevice = (): RenderSettings['device'] =>
   isUnlocked('gpu') ? useSettings.getState().defaultDevice : 'cpu';
+
+/** At launch: the engine follows the thread count from now on, and the GPUs are probed. */
+export function startSettings(): void {
+  const configure = ({ threads }: Settings): void => {
+    // A host that is lost meanwhile is given the same count when it restarts.
+    engine.call('configure', { threads: threads ?? undefined }).catch(() => {});
+  };
+  configure(useSettings.getState());
+  useSettings.subscribe(configure);
+  detectGpus().catch(() => {});
+}

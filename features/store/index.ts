@@ -1,1 +1,2 @@
 export { isUnlocked, useIsUnlocked } from './entitlements';
+export { checkTrial } from './trial';

@@ -1,8 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Banner, Button, Header, Screen, ScrollArea } from '@/components';
+import type { ScreenProps } from '@/features/navigation/routes';
 import { useColors } from '@/hooks/use-theme';
 import { billing, PRODUCTS } from '@/services/billing';
 import { AddOnCard } from './components/add-on-card';
@@ -10,11 +11,13 @@ import { TestStoreCard } from './components/test-store-card';
 import { refreshShop, restore, UNAVAILABLE, useShop } from './shop';
 import { checkTrial } from './trial';
 
+const refresh = (): void => void checkTrial().then(refreshShop);
+
 /** A root tab, and with `onBack` the screen that a locked control pushes. */
 export function StoreScreen({ onBack }: { onBack?(): void }) {
   const { waitingFor, isUnavailable } = useShop();
   const { muted } = useColors();
-  useEffect(() => void checkTrial().then(refreshShop), []);
+  useFocusEffect(refresh);
 
   return (
     <Screen bottomInset={Boolean(onBack)}>
@@ -39,3 +42,5 @@ export function StoreScreen({ onBack }: { onBack?(): void }) {
     </Screen>
   );
 }
+
+export const PushedStoreScreen = ({ navigation }: ScreenProps<'AddOns'>) => <StoreScreen onBack={navigation.goBack} />;

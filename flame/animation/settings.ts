@@ -62,6 +62,7 @@ export function newAnimation(snapshot: Fractal): Animation {
     fps: 30,
     ...presetSize(shapeOf(snapshot.render), 720),
     quality: 50,
+    device: snapshot.render.device,
     motionBlur: 0.5,
     matte: '#000000',
     output: 'video',

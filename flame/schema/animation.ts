@@ -10,7 +10,7 @@ import {
   versionField,
   wholeWithin,
 } from './fields';
-import { fractalSchema } from './fractal';
+import { fractalSchema, renderSettingsSchema } from './fractal';
 import { LIMITS, type Range } from './limits';
 
 export const FRAME_RATES = [24, 30, 60] as const;
@@ -89,6 +89,7 @@ const fieldsSchema = z.object({
   width: sideField,
   height: sideField,
   quality: wholeWithin(LIMITS.quality),
+  device: renderSettingsSchema.shape.device,
   /** The share of each frame's time that the shutter is open. */
   motionBlur: unitField,
   /** Goes under a transparent fractal in video. */

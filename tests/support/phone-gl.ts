@@ -13,8 +13,12 @@ function expoGlMethods() {
 
 /** Runs in the page. `window.glFaults` bends its contexts, and `window.glLog` says what they were asked. */
 function restrictContexts(methods) {
-  const faults = (window.glFaults = {});
-  const log = (window.glLog = { refused: [], plots: {} });
+  let faults, log;
+  window.resetGl = () => {
+    faults = window.glFaults = {};
+    log = window.glLog = { refused: [], plots: {} };
+  };
+  window.resetGl();
   const { getContext } = HTMLCanvasElement.prototype;
 
   HTMLCanvasElement.prototype.getContext = function (kind, attributes) {

@@ -10,6 +10,8 @@ export interface Attempt {
   signal: AbortSignal;
   /** Where the encoded frames wait. The same on every attempt. */
   spoolPath: string;
+  /** The GPU session that draws the frames, if any. */
+  gpu?: string;
   output: Pick<FileWriter, 'write'>;
   /** The export waits for it, which is how it pauses. `frame` counts from 1, and is absent while packing. */
   report(progress: number, frame?: number): unknown;
@@ -29,12 +31,12 @@ export function videoExport(engine: Engine, files: Files, animation: Animation, 
   let from = FIRST_CHECKPOINT;
   let spool: Checkpoint | undefined;
 
-  async function encode({ signal, spoolPath, report }: Attempt): Promise<Checkpoint> {
+  async function encode({ signal, spoolPath, gpu, report }: Attempt): Promise<Checkpoint> {
     const file = (writer ??= await files.open(spoolPath));
     const loudness = audio && (await files.read(audio.envelopeUri));
     const end = await engine.call(
       'encodeVideo',
-      { animation, loudness, plan, from },
+      { animation, loudness, plan, from, gpu },
       {
         signal,
         async onEvent({ bytes, position, framesDone, checkpoint }) {

@@ -1,0 +1,2 @@
+export { DeviceChoice, useDevice } from './device-choice';
+export { onDevice } from './on-device';
