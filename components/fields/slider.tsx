@@ -1,19 +1,19 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { clamp, LIMITS, type Range } from '@/flame/schema';
 import { GradientBar } from '../gradient-bar';
 import { Text } from '../text';
 import { NumberField, type NumberFieldProps } from './number-field';
 import { formatNumber, roundToStep } from './number-text';
+import { steppingProps } from './stepping';
 import { FINE_SPEED, useScrub } from './use-scrub';
 
 const THUMB = 18;
 /** A drag that begins this near the thumb moves it from where it is. */
 const GRAB_DISTANCE = 28;
 const KEY_STEPS = 50;
-const KEY_DIRECTIONS: Record<string, number> = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 
 export interface SliderProps extends Omit<NumberFieldProps, 'prefix'> {
   /** What the track covers. `limits` may allow more to be typed. */
@@ -59,26 +59,6 @@ export function Slider({ range, log, gradient, className, ...field }: SliderProp
     if (!disabled) onCommit(clamp(next, range));
   }
 
-  const stepping = Platform.select<object>({
-    web: {
-      tabIndex: disabled ? -1 : 0,
-      'aria-valuemin': range.min,
-      'aria-valuemax': range.max,
-      'aria-valuenow': value,
-      onKeyDown(event: KeyboardEvent) {
-        if (!(event.key in KEY_DIRECTIONS)) return;
-        event.preventDefault();
-        nudge(KEY_DIRECTIONS[event.key]);
-      },
-    },
-    // Phones take only whole numbers for a range, so they get the text alone.
-    default: {
-      accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
-      onAccessibilityAction: ({ nativeEvent }: { nativeEvent: { actionName: string } }) =>
-        nudge(nativeEvent.actionName === 'increment' ? 1 : -1),
-    },
-  });
-
   const shown = dragged ?? scrubbed ?? value;
   const filled = shareOf(shown) * travel;
   const zero = range.min < 0 ? shareOf(0) * travel + THUMB / 2 : 0;
@@ -95,7 +75,7 @@ export function Slider({ range, log, gradient, className, ...field }: SliderProp
           aria-disabled={disabled}
           className={cn('min-h-11 flex-1 justify-center gap-0.5 web:cursor-pointer', disabled && 'opacity-40')}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          {...stepping}
+          {...steppingProps({ range, value, disabled, nudge })}
         >
           <Text tone="muted" className="font-medium text-[13px] leading-[18px]" numberOfLines={1}>
             {label}
