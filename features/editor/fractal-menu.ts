@@ -1,6 +1,7 @@
 import Box from 'lucide-react-native/icons/box';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { showMenu } from '@/components';
+import { detailsAction } from '@/features/breeder/fractal-details';
 import { exportAction } from '@/features/files/export-fractal';
 import { addFractal } from '@/features/library/store';
 import { askToRename } from '@/features/library/tile-actions';
@@ -19,6 +20,7 @@ export function showFractalMenu(): void {
   void showMenu(fractal.name, [
     { label: 'Rename', icon: Pencil, run: () => askToRename(fractal) },
     exportAction(fractal),
+    detailsAction(fractal),
     ...(fractal.dimension === '2D' ? [convert] : []),
   ]);
 }

@@ -1,8 +1,9 @@
+import Dices from 'lucide-react-native/icons/dices';
 import Flame from 'lucide-react-native/icons/flame';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
-import { attempt, Button, EmptyState, Header, Loading, Screen, showMenu } from '@/components';
+import { attempt, Button, EmptyState, Header, IconButton, Loading, Screen, showMenu } from '@/components';
 import { useLayout } from '@/hooks/use-layout';
 import { ExportsButton } from '../jobs/components/exports-button';
 import { Findings } from './components/findings';
@@ -58,6 +59,14 @@ export function LibraryScreen() {
     <Screen>
       <Header title="Library">
         <ExportsButton />
+        {shown.length > 0 && (
+          <IconButton
+            icon={Dices}
+            label="New random fractal"
+            disabled={starters[0].disabled}
+            onPress={starters[0].run}
+          />
+        )}
         {shown.length > 0 && (
           <Button
             label="New"

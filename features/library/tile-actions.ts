@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { askForName, confirm, type MenuAction } from '@/components';
+import { detailsAction } from '@/features/breeder/fractal-details';
 import type { Fractal } from '@/flame/schema';
 import { exportAction } from '../files/export-fractal';
 import { deleteFractal, directUsersOf, duplicateFractal, renameFractal } from './store';
@@ -31,6 +32,7 @@ export function tileActions(fractal: Fractal): MenuAction[] {
     { label: 'Rename', icon: Pencil, run: () => askToRename(fractal) },
     { label: 'Duplicate', icon: Copy, run: () => duplicateFractal(fractal.id) },
     exportAction(fractal),
+    detailsAction(fractal),
     { label: 'Delete', icon: Trash, destructive: true, run: () => askToDelete(fractal) },
   ];
 }
