@@ -14,7 +14,7 @@ export interface Appraisal {
   variety: number;
   /** The narrower spread of the light over the wider one. */
   roundness: number;
-  /** The share of the light that comes from pixels far brighter than `level`. */
+  /** The share of the light that comes from pixels so far above `level` that a good exposure clips them. */
   glare: number;
 }
 
@@ -73,7 +73,7 @@ export function appraise({ pixels, width, height }: RenderedImage): Appraisal {
     detail: detailOf(light, width),
     variety: varietyOf(light, pixels),
     roundness: roundnessOf(light, width),
-    glare: lightMean(light, (i) => Number(light[i] > 2.2 * level)),
+    glare: lightMean(light, (i) => Number(light[i] > 1.8 * level)),
   };
 }
 
@@ -82,7 +82,7 @@ export function flawOf({ level, coverage, detail, roundness, glare }: Appraisal)
   if (coverage < 0.02) return 'point';
   if (coverage < 0.09 || roundness < 0.3) return 'line';
   if (detail < 0.1) return 'fog';
-  return glare > 0.12 ? 'blown out' : null;
+  return glare > 0.25 ? 'blown out' : null;
 }
 
 /** Ranks pictures of one kind: fuller, crisper and more colourful is better, each only up to a point. */

@@ -15,9 +15,11 @@ export const PRELUDE = `(ask, write, nextRandom, reseed, memberKinds, globals) =
   const decode = (text) => parse(text, (_, part) => (part?.$kind ? objectFor(part) : Object.freeze(part)));
   const forward = (object, name, action, args) => decode(ask(encode([object, name, action, args])));
 
+  const strictly = (kind) =>
+    new Proxy({}, { set(_, name) { throw new Error('The ' + kind + ' has no property called "' + String(name) + '".'); } });
   const prototypes = {};
   for (const [kind, members] of Object.entries(parse(memberKinds))) {
-    const prototype = (prototypes[kind] = {});
+    const prototype = (prototypes[kind] = Object.create(strictly(kind)));
     for (const [name, isMethod] of Object.entries(members)) {
       Object.defineProperty(prototype, name, isMethod
         ? { value(...args) { return forward(this, name, 'call', args); } }

@@ -1,9 +1,9 @@
 import { planeToPixels } from '../camera';
 import { newId } from '../defaults';
-import { paletteOf, placeLayer } from '../edits';
+import { paletteOf, placementOf, withPlacement } from '../edits';
 import { invertFlat, multiply, rotation, scaling } from '../matrix';
 import { Refusal } from '../refusal';
-import { LIMITS, type Fractal, type Layer } from '../schema';
+import { clamp, LIMITS, type Fractal, type Layer } from '../schema';
 import type { Random } from '../seeded-random';
 
 /** From the picture plane to a view whose centre is the origin and whose shorter side is 1. */
@@ -15,7 +15,10 @@ export function transplant(layers: Layer[], guest: Fractal, host: Fractal, scale
   const move = [invertFlat(toView(host)), scaling(scale), rotation(degrees), toView(guest)].reduce((outer, inner) =>
     multiply(outer, inner),
   );
-  return layers.map((layer) => ({ ...placeLayer(layer, move), id: newId(), palette: paletteOf(guest, layer) }));
+  return layers.map((layer) => {
+    const matrix = multiply(move, placementOf(layer)).map((value) => clamp(value, LIMITS.number));
+    return { ...withPlacement(layer, matrix), id: newId(), palette: paletteOf(guest, layer) };
+  });
 }
 
 /** The guest's layers go on top: as they are, or with `random` at another size, angle and blend mode. */
