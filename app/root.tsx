@@ -5,6 +5,7 @@ import { settleAbandonedJobs } from '@/features/jobs/store';
 import { startSettings } from '@/features/settings/store';
 import { startShop } from '@/features/store/shop';
 import { EngineHostView } from '@/services/engine';
+import { keepForOffline } from '@/services/offline';
 import { useRecordReports } from '@/services/records';
 import { CrashGuard } from './crash-guard';
 import { Navigator } from './navigator';
@@ -17,6 +18,8 @@ function App() {
     SplashScreen.hide();
     startShop();
     startSettings();
+    // Without it the app still works; it only needs a connection to start.
+    keepForOffline().catch(() => {});
     void attempt(settleAbandonedJobs);
     return useRecordReports.subscribe(({ failure }, before) => failure !== before.failure && showError(failure));
   }, []);
