@@ -50,7 +50,7 @@ async function importContent(failure: string, load: () => Promise<Content>): Pro
     if (ids.length === 0 && sections.length === 1) throw new Refusal(sections[0].notes[0].text);
     const title = `${counted(ids.length, 'fractal')} imported`;
     if (ids.length === 1) await openEditor(ids[0]);
-    if (sections.length > 0) await showReport(title, 'Not everything could be kept as it was.', sections);
+    if (sections.length > 0) void showReport(title, 'Not everything could be kept as it was.', sections);
     else showSuccess(title);
   } finally {
     pack.close();

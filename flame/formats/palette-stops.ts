@@ -4,6 +4,8 @@ import type { Report } from './report';
 
 /** How many colours a flam3 palette has. Entry i lies at i / 256. */
 export const PALETTE_ENTRIES = 256;
+/** The longest list of colours that is read from a file. */
+export const MOST_COLORS = 65_536;
 
 /** A palette read at each of flam3's entries. A step is read in its middle. */
 export function paletteEntries(palette: Palette): number[][] {

@@ -1,7 +1,7 @@
 import { formatColor, samplePalette } from '../color';
 import { Refusal } from '../refusal';
 import type { Palette } from '../schema';
-import { evenStops, fittedPalette, stopAt } from './palette-stops';
+import { evenStops, fittedPalette, MOST_COLORS, stopAt } from './palette-stops';
 import { excerpt, Report, type Note } from './report';
 import { fittedName, textOf, unrecognized } from './text';
 
@@ -37,7 +37,9 @@ function readGradient(section: string, entryName: string): ImportedPalette {
   const [colors, opacities = ''] = body.split(/\bopacity:/i, 2);
 
   const byPlace = new Map<number, number>();
-  for (const [, index, color] of colors.matchAll(/\bindex\s*=\s*(-?\d{1,9})\s+color\s*=\s*(-?\d{1,10})(?!\S)/gi)) {
+  for (const stop of colors.split(/\bindex\s*=\s*/i).slice(1)) {
+    const [, index, color] = /^(-?\d{1,9})\s+color\s*=\s*(-?\d{1,10})(?!\S)/i.exec(stop) ?? [];
+    if (!color) throw new Refusal(`The gradient "${excerpt(name)}" has a bad stop: index=${excerpt(stop.trim(), 30)}`);
     byPlace.set(((Number(index) % PLACES) + PLACES) % PLACES, Number(color));
   }
   if (byPlace.size === 0) throw new Refusal(`The gradient "${excerpt(name)}" has no colours.`);
@@ -60,13 +62,21 @@ function unrolled(stops: Palette['stops']): Palette['stops'] {
   return [...(stops[0].pos > 0 ? [{ pos: 0, rgba }] : []), ...stops, ...(reachesEnd ? [] : [{ pos: 1, rgba }])];
 }
 
+/** Skipping one would shift every colour after it. Words above the first colour are a title. */
+function isBrokenColor(line: string, followsColors: boolean): boolean {
+  if (/^\s*([;#/\x1a]|$)/.test(line)) return false;
+  return followsColors || /\d\s+\d{1,3}\s+\d/.test(line);
+}
+
 /** One colour a line, as red, green and blue. The rest of a line is a comment. */
 function readColorMap(text: string, name: string): ImportedPalette {
+  const lines = text.trimEnd().split(/\r\n?|\n/, MOST_COLORS + 1);
+  if (lines.length > MOST_COLORS) throw new Refusal(`It has over ${MOST_COLORS} lines, too many for a colour map.`);
   const colors: number[][] = [];
-  for (const [index, line] of text.split(/\r\n?|\n/).entries()) {
+  for (const [index, line] of lines.entries()) {
     const color = /^\s*(\d+)[\s,]+(\d+)[\s,]+(\d+)(?![\d.])/.exec(line)?.slice(1).map(Number);
     if (color?.every((channel) => channel <= 255)) colors.push(color);
-    else if (color || (colors.length > 0 && /^\s*-?\d/.test(line))) {
+    else if (color || isBrokenColor(line, colors.length > 0)) {
       throw new Refusal(`Line ${index + 1} needs three whole numbers from 0 to 255, not "${excerpt(line.trim())}".`);
     }
   }

@@ -56,6 +56,7 @@ test.each(
     [CLEAN.replace('0.5 -1', '0,5 -1'), 'center="0,5 -1" should be 2 numbers, with a point for decimals'],
     [CLEAN.replace('scale="40"', 'scale="NAN"'), 'scale="NAN" should be a number'],
     [CLEAN.replace('scale="40"', 'scale="0"'), 'above 0'],
+    [flameText({ body: xform().repeat(30_000) }), 'over 100000 elements'],
     [flameText({ body: '' }), 'no transforms'],
     [CLEAN.replaceAll('weight="1"', ''), 'no transform has a weight'],
     ['{"name": "my-package"}', 'not a fractal'],

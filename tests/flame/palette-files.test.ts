@@ -56,6 +56,8 @@ test.each([
   ['0 0 0\n1 2', 'Line 2'],
   [GRADIENTS.slice(0, 80), 'cut short'],
   ['a {\ngradient:\n}', 'no colours'],
+  ['0 0 0\nO 2 3', 'Line 2'],
+  ['a {\ngradient:\n index=0 color=0 index=5 color=#ff0000\n}', 'bad stop: index=5'],
   ['hello', 'No palette was found'],
 ])('%j is refused', (text, cause) => {
   expect(() => readPalettes(text, 'File')).toThrow(cause);

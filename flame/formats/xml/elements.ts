@@ -10,6 +10,8 @@ export interface Element {
 
 /** An Electric Sheep records its ancestry in nested elements, hundreds deep. */
 const MOST_DEPTH = 5000;
+/** Elements and attributes together. The largest real flames have a few thousand. */
+const MOST_PARTS = 100_000;
 
 /** Undoes what web pages and chat apps do to pasted text. */
 function retyped(xml: string): string {
@@ -21,15 +23,21 @@ function retyped(xml: string): string {
 export function elementsOf(xml: string): Element[] {
   const elements: Element[] = [];
   let depth = 0;
+  let parts = 0;
   let looseWords = '';
+  function countPart(): void {
+    if (++parts > MOST_PARTS) throw new Refusal(`A flame in it has over ${MOST_PARTS} elements and attributes.`);
+  }
   const current = (): Element => elements[elements.length - 1];
   const handler = {
     onopentagname(name: string): void {
-      if (++depth > MOST_DEPTH) throw new Refusal(`Its elements nest over ${MOST_DEPTH} deep.`);
+      countPart();
+      if (++depth > MOST_DEPTH) throw new Refusal(`The elements of a flame in it nest over ${MOST_DEPTH} deep.`);
       elements.push({ name: name.toLowerCase(), attributes: new Attributes(), text: '' });
       looseWords = '';
     },
     onattribute(name: string, value: string, quote?: string | null): void {
+      countPart();
       // JWildfire writes names with spaces, whose first words look like attributes without values.
       if (quote !== undefined) current().attributes.add(looseWords + name, value);
       looseWords = quote === undefined ? `${looseWords}${name} ` : '';

@@ -1,7 +1,7 @@
 import { DEFAULT_PALETTE } from '../../defaults';
 import { Refusal } from '../../refusal';
 import type { Palette } from '../../schema';
-import { evenStops, fittedPalette, PALETTE_ENTRIES, stopAt } from '../palette-stops';
+import { evenStops, fittedPalette, MOST_COLORS, PALETTE_ENTRIES, stopAt } from '../palette-stops';
 import type { Report } from '../report';
 import type { Element } from './elements';
 
@@ -14,6 +14,7 @@ function hexColors({ name, attributes, text }: Element): number[][] {
   if (digits.length % width !== 0 || (digits.length > 0 && digits.length < count * width)) {
     throw new Refusal('its palette is cut short.');
   }
+  if (digits.length > MOST_COLORS * width) throw new Refusal(`its palette has over ${MOST_COLORS} colours.`);
   return Array.from({ length: digits.length / width }, (_, index) => {
     const bytes = digits.slice(index * width, (index + 1) * width).match(/../g) ?? [];
     return bytes.slice(name === 'colors' ? 1 : 0).map((pair) => parseInt(pair, 16));

@@ -22,10 +22,10 @@ function symmetryCandidates(attributes: Attributes, report: Report): Candidate[]
     return [];
   }
   const mirror = kind < 0;
-  return symmetryTransforms({ folds, mirror }, '3D', 1).map((transform, index) => {
+  return Array.from({ length: mirror ? folds : folds - 1 }, (_, index) => {
     const turn = mirror ? index - 1 : index;
     const color = turn < 0 ? 1 : turn / Math.max(1, folds - 2);
-    return { weight: 1, xaos: [], read: () => ({ ...transform, color }) };
+    return { weight: 1, xaos: [], read: () => ({ ...symmetryTransforms({ folds, mirror }, '3D', 1)[index], color }) };
   });
 }
 

@@ -17,6 +17,9 @@ import { writeTransform } from './write-transform';
 
 type DrawnLayer = Layer & { palette: Palette };
 
+const isTilted = ({ dimension, camera }: Fractal): boolean =>
+  dimension === '3D' && Boolean(camera.yaw || camera.pitch || camera.perspective);
+
 /** The visible layers, with each sub-flame replaced by its own and every placement on the way applied. */
 function drawnLayers(fractal: Fractal, outer: Matrix, report: Report): DrawnLayer[] {
   return fractal.layers.flatMap((layer) => {
@@ -27,6 +30,7 @@ function drawnLayers(fractal: Fractal, outer: Matrix, report: Report): DrawnLaye
     }
     if (opacity < 1 || blend !== 'normal') report.add('dropped', 'A .flame has no layer opacity or blend mode');
     const placement = multiply(outer, layer.placement);
+    if (ref?.embedded && isTilted(ref.embedded)) report.add('dropped', "A sub-flame's 3D camera was left out");
     if (ref?.embedded) return drawnLayers(ref.embedded, multiply(placement, ref.matrix), report);
     return [{ ...layer, placement, palette: paletteOf(fractal, layer) }];
   });
@@ -50,11 +54,11 @@ function paletteLines(palette: Palette): string[] {
   return [startTag('palette', { count: colors.length, format: 'RGB' }), ...rows.map((row) => `  ${row}`), '</palette>'];
 }
 
-function viewValues({ camera, render, dimension }: Fractal, report: Report): Values {
+function viewValues(fractal: Fractal, report: Report): Values {
+  const { camera, render } = fractal;
   const isTransparent = render.background === 'transparent';
   if (isTransparent) report.add('replaced', 'The transparent background became black');
-  const isTilted = dimension === '3D' && Boolean(camera.yaw || camera.pitch || camera.perspective);
-  if (isTilted) report.add('dropped', 'flam3 ignores the 3D camera, though Apophysis and Fractorium read it');
+  if (isTilted(fractal)) report.add('dropped', 'flam3 ignores the 3D camera, though Apophysis and Fractorium read it');
   return {
     size: [render.width, render.height],
     center: [camera.centerX, camera.centerY],
@@ -62,7 +66,7 @@ function viewValues({ camera, render, dimension }: Fractal, report: Report): Val
     // Apophysis reads only the angle.
     angle: -radians(camera.rotate),
     rotate: camera.rotate,
-    ...(isTilted && {
+    ...(isTilted(fractal) && {
       cam_yaw: -radians(camera.yaw),
       cam_pitch: radians(camera.pitch),
       cam_persp: camera.perspective / camera.distance,
@@ -111,7 +115,7 @@ function writeLayer(name: string, layer: DrawnLayer, fractal: Fractal, report: R
 const RECORD_KEYS = new Set(['id', 'parentIds', 'createdAt', 'updatedAt', 'thumbnailUri']);
 
 /** The same text for two fractals that differ only in when and where they are stored. */
-export function contentOf(fractal: Fractal): string {
+function contentOf(fractal: Fractal): string {
   return JSON.stringify(parseRecord(fractalSchema, fractal), (key, value) =>
     RECORD_KEYS.has(key) ? undefined : value,
   );
