@@ -1,3 +1,4 @@
+import { withDefaultDevice } from '@/features/settings/store';
 import { newId } from '@/flame/defaults';
 import { checkedName, checkSubFlames, embedSource, usersOf, withSuffix } from '@/flame/edits';
 import { Refusal } from '@/flame/refusal';
@@ -38,7 +39,10 @@ export async function addFractals(drafts: readonly Fractal[]): Promise<Fractal[]
   const now = Date.now();
   const added = drafts.map((draft, index) => {
     const time = new Date(now - index).toISOString();
-    return parseRecord(fractalSchema, withFreshThumbnail({ ...draft, id: newId(), createdAt: time, updatedAt: time }));
+    return parseRecord(
+      fractalSchema,
+      withFreshThumbnail({ ...withDefaultDevice(draft), id: newId(), createdAt: time, updatedAt: time }),
+    );
   });
   fractals.stage(...added);
   await fractals.flush();

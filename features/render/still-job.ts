@@ -1,6 +1,7 @@
 import { EMPTINESS_MESSAGES } from '@/engine/protocol';
 import type { Fractal } from '@/flame/schema';
 import { engine } from '@/services/engine';
+import { onDevice } from '../gpu';
 import { startJob } from '../jobs/queue';
 import { withSubFlames } from '../library/store';
 import { useRenderOptions } from './options';
@@ -11,7 +12,7 @@ const SPARE_BYTES = 2e6;
 /** Queues a PNG of the fractal, and of its sub-flames, as they are now. */
 export function startStill(open: Fractal): Promise<string> {
   const fractal = withSubFlames(open);
-  const { width, height, background } = fractal.render;
+  const { width, height, background, device, supersample } = fractal.render;
   const { embedDocument } = useRenderOptions.getState();
   return startJob({
     type: 'still',
@@ -23,18 +24,20 @@ export function startStill(open: Fractal): Promise<string> {
     bytesNeeded: width * height * (background === 'transparent' ? 4 : 3) + SPARE_BYTES,
     poster: fractal,
     async run({ signal, output, memoryBudget, report }) {
-      const { emptiness } = await engine.call(
-        'still',
-        { fractal, embedDocument, memoryBudget },
-        {
-          signal,
-          async onEvent({ progress, bytes }) {
-            if (bytes) await output.write(bytes);
-            await report(progress);
+      const { result, notice } = await onDevice({ device, bins: width * height * supersample ** 2 }, (gpu) =>
+        engine.call(
+          'still',
+          { fractal, embedDocument, memoryBudget, gpu },
+          {
+            signal,
+            async onEvent({ progress, bytes }) {
+              if (bytes) await output.write(bytes);
+              await report(progress);
+            },
           },
-        },
+        ),
       );
-      return emptiness && EMPTINESS_MESSAGES[emptiness];
+      return result.emptiness ? EMPTINESS_MESSAGES[result.emptiness] : notice;
     },
   });
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { Fractal } from '@/flame/schema';
 import { engine } from '@/services/engine';
+import { useDevice } from '../gpu';
 import { withSubFlames } from '../library/store';
 
 /** The preview goes first, and a run of edits asks once. */
@@ -11,11 +12,11 @@ async function estimate(fractal: Fractal, signal: AbortSignal): Promise<number> 
   return (await engine.call('estimateStill', request, { signal })).seconds;
 }
 
-/** Seconds that this render would take on this device, once a trial has shown it. A trial needs an idle engine. */
+/** Seconds that this render would take on the CPU, once a trial has shown it. A trial needs an idle engine. */
 export function useEstimate(fractal: Fractal, engineIsIdle: boolean): number | undefined {
   const [result, setResult] = useState<{ fractal: Fractal; seconds: number }>();
   const seconds = result?.fractal === fractal ? result.seconds : undefined;
-  const wanted = engineIsIdle && seconds === undefined;
+  const wanted = useDevice(fractal.render.device) === 'cpu' && engineIsIdle && seconds === undefined;
 
   useEffect(() => {
     if (!wanted) return;

@@ -3,7 +3,8 @@ import * as z from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { isUnlocked } from '@/features/store';
-import { renderSettingsSchema, type RenderSettings } from '@/flame/schema';
+import { setRender } from '@/flame/edits';
+import { renderSettingsSchema, type Fractal } from '@/flame/schema';
 import { engine } from '@/services/engine';
 import { detectGpus } from '@/services/gpu';
 
@@ -23,9 +24,9 @@ export const useSettings = create<Settings>()(
   }),
 );
 
-/** The device that a new fractal starts with. */
-export const defaultDevice = (): RenderSettings['device'] =>
-  isUnlocked('gpu') ? useSettings.getState().defaultDevice : 'cpu';
+/** For a new fractal. One that already asks for the GPU, as an import may, is left as it is. */
+export const withDefaultDevice = (fractal: Fractal): Fractal =>
+  useSettings.getState().defaultDevice === 'gpu' && isUnlocked('gpu') ? setRender(fractal, { device: 'gpu' }) : fractal;
 
 /** At launch: the engine follows the thread count from now on, and the GPUs are probed. */
 export function startSettings(): void {

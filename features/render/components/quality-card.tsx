@@ -1,9 +1,10 @@
 import { Card, Slider } from '@/components';
 import { editingRender, useSettledFractal } from '@/features/editor/store';
+import { DeviceChoice } from '@/features/gpu';
 import { LIMITS } from '@/flame/schema';
 
 export function QualityCard() {
-  const { quality } = useSettledFractal().render;
+  const { quality, device } = useSettledFractal().render;
   return (
     <Card>
       <Slider
@@ -14,6 +15,7 @@ export function QualityCard() {
         range={LIMITS.quality}
         onCommit={editingRender('quality').onCommit}
       />
+      <DeviceChoice value={device} onChange={editingRender('device').onCommit} />
     </Card>
   );
 }
