@@ -41,6 +41,12 @@ test('--index picks from a pack, and JSON goes out and comes in', () => {
   expect(run('out.json --out out.png').status).toBe(0);
 });
 
+test('a rendered PNG opens again, and .flame goes out with its report', () => {
+  run('in.flame --index 1 --transparent --out out.png');
+  expect(run('out.png --out out.flame')).toMatchObject({ status: 0, stderr: expect.stringContaining('transparent') });
+  expect(String(read('out.flame'))).toMatch(/<flame name="second".* gaussian_blur="0.2"/s);
+});
+
 test('an empty picture is written, with its reason', () => {
   expect(run('in.flame --index 2 --out out.png')).toMatchObject({
     status: 0,

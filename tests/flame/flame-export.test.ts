@@ -65,7 +65,11 @@ test('layers become flames for other programs, and come back whole here', () => 
   const written = writeFlame(fractal);
   expect(lines(written)).toEqual([expect.stringContaining('blend mode'), expect.stringContaining('each of the 2')]);
   const asOthersSeeIt = readFractals(withoutComment(written.text), 'File').map((entry) => entry.read().fractal);
-  expect(asOthersSeeIt.map(({ layers }) => layers[0].finalTransform?.affine)).toEqual([undefined, [2, 0, 1, 0, 2, 0]]);
+  expect(asOthersSeeIt.map(({ layers }) => layers[0].finalTransform?.affine)).toEqual([
+    undefined,
+    [1, 0, 0.5, 0, 1, 0],
+  ]);
+  expect(asOthersSeeIt.map(({ camera }) => camera.scale)).toEqual([0.35, 0.7]);
 
   const retyped = `Look!\n${written.text.replaceAll('\n', '\r\n  ')}${flameText()}`;
   expect(readFractals(retyped, 'File')).toHaveLength(2);

@@ -19,8 +19,5 @@ export const recordName = (kind: RecordKind, id: string): string => `${kind}/${i
 export const kindOfEntry = (name: string): RecordKind | undefined =>
   RECORD_KINDS.find((kind) => new RegExp(`^${kind}/[\\w-]+\\.json$`).test(name));
 
-/** The fields of an audio track that point at its files. */
-export const AUDIO_FILES = ['uri', 'envelopeUri'] as const;
-
-export const audioName = (animationId: string, field: (typeof AUDIO_FILES)[number]): string =>
-  `audio/${animationId}/${field === 'uri' ? 'sound' : 'envelope'}`;
+/** In a backup, each of these files has its path as its name. */
+export const audioPaths = ({ audio }: Animation): string[] => (audio ? [audio.uri, audio.envelopeUri] : []);

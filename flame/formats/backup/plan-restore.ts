@@ -5,8 +5,6 @@ import { embedSubFlames, referencedIds } from '../../sub-flames';
 import type { Library } from './layout';
 
 export interface RestorePlan extends Library {
-  /** For each animation to add, its id in the backup. */
-  formerIds: Map<string, string>;
   /** How many records the library already has, unchanged. */
   present: number;
   problems: string[];
@@ -14,7 +12,6 @@ export interface RestorePlan extends Library {
 
 interface Identified {
   id: string;
-  updatedAt: string;
 }
 
 /** These say where a device keeps its files or how far it got with an export, and not what the user made. */
@@ -31,7 +28,10 @@ const byId = <Record extends Identified>(records: readonly Record[]): Map<string
   new Map(records.map((record) => [record.id, record]));
 
 /** The records that the library lacks or has another version of, and the id that each will get. */
-function newcomers<Record extends Identified>(backup: Map<string, Record>, library: Map<string, Record>) {
+function newcomers<Record extends Identified>(
+  backup: Map<string, Record>,
+  library: Map<string, Record>,
+): Map<string, string> {
   const differing = [...backup.values()].filter((record) => !isSame(record, library.get(record.id)));
   return new Map(differing.map(({ id }) => [id, library.has(id) ? newId() : id]));
 }
@@ -102,6 +102,5 @@ export function planRestore(backup: Library, library: Library): RestorePlan {
     outputUri: null,
     thumbnailUri: '',
   }));
-  const formerIds = new Map([...animationIds].map(([former, id]) => [id, former]));
-  return { fractals, scripts, animations, formerIds, present, problems };
+  return { fractals, scripts, animations, present, problems };
 }

@@ -2,7 +2,7 @@ import { pixelsPerUnit } from '../../camera';
 import { formatColor, parseColor } from '../../color';
 import { newTransform } from '../../defaults';
 import { isIdentity, paletteOf } from '../../edits';
-import { identity, multiply, radians, toFlat, type Matrix } from '../../matrix';
+import { flatDeterminant, identity, multiply, radians, scaling, toFlat, type Matrix } from '../../matrix';
 import { Refusal } from '../../refusal';
 import { fractalSchema, parseRecord, type Fractal, type Layer, type Palette, type Transform } from '../../schema';
 import { embedSubFlames } from '../../sub-flames';
@@ -91,8 +91,22 @@ function viewValues(fractal: Fractal, report: Report): Values {
   };
 }
 
-function writeLayer(name: string, layer: DrawnLayer, fractal: Fractal, report: Report): string {
-  if (!hasFlatMatrices(layer) || !isFlatMatrix(layer.placement)) {
+/** Here a scaled layer keeps its exposure. flam3 gives the same picture if the camera does the scaling. */
+function scaledByCamera(layer: DrawnLayer, fractal: Fractal): [DrawnLayer, Fractal] {
+  const size = Math.sqrt(Math.abs(flatDeterminant(layer.placement)));
+  if (size === 0 || isTilted(fractal)) return [layer, fractal];
+  const { centerX, centerY, scale } = fractal.camera;
+  const camera = { ...fractal.camera, centerX: centerX / size, centerY: centerY / size, scale: scale * size };
+  const placement = multiply(scaling(1 / size), layer.placement);
+  return [
+    { ...layer, placement },
+    { ...fractal, camera },
+  ];
+}
+
+function writeLayer(name: string, placed: DrawnLayer, whole: Fractal, report: Report): string {
+  const [layer, fractal] = scaledByCamera(placed, whole);
+  if (!hasFlatMatrices(layer) || !isFlatMatrix(placed.placement)) {
     report.add('dropped', 'The z parts of 3D matrices were left out');
   }
   const writing = { report, usesDepth: fractal.dimension === '3D' || readsDepth(layer) };
