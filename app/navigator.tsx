@@ -2,10 +2,13 @@ import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-n
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { AnimateScreen } from '@/features/animate/animate-screen';
+import { KeyframeScreen } from '@/features/animate/keyframe-screen';
 import { EditorScreen } from '@/features/editor/editor-screen';
 import { ExportsScreen } from '@/features/jobs/exports-screen';
 import { ViewerScreen } from '@/features/jobs/viewer-screen';
 import { navigation, type Routes } from '@/features/navigation/routes';
+import { SequencerScreen } from '@/features/sequencer/sequencer-screen';
 import { LicencesScreen } from '@/features/settings/licences-screen';
 import { PushedStoreScreen } from '@/features/store/store-screen';
 import { useColors, useScheme } from '@/hooks/use-theme';
@@ -31,6 +34,9 @@ export function Navigator() {
       <Stack.Navigator screenOptions={{ headerShown: false, gestureEnabled: false, animation }}>
         <Stack.Screen name="Tabs" component={RootTabs} />
         <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Animate" component={AnimateScreen} />
+        <Stack.Screen name="Sequencer" component={SequencerScreen} />
+        <Stack.Screen name="Keyframe" component={KeyframeScreen} />
         <Stack.Screen name="Exports" component={ExportsScreen} options={{ gestureEnabled: true }} />
         <Stack.Screen name="AddOns" component={PushedStoreScreen} options={{ gestureEnabled: true }} />
         <Stack.Screen name="Licences" component={LicencesScreen} options={{ gestureEnabled: true }} />

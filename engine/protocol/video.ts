@@ -65,6 +65,8 @@ export interface PreviewOrder extends Size {
   /** The audio curve's value at that frame. */
   level: number;
   quality: number;
+  /** A rough frame has no motion blur. */
+  finish: 'rough' | 'sharp' | 'final';
 }
 
 /** A JPEG file, or a PNG where the frame is transparent. */
@@ -81,7 +83,7 @@ export interface VideoMethods {
   /** Tries the encoders, best first. */
   planVideo: Method<{ animation: Animation }, VideoPlan>;
   /** From a short trial on this device. */
-  estimateVideo: Method<{ animation: Animation }, { seconds: number }>;
+  estimateVideo: Method<{ animation: Animation }, { secondsPerFrame: number }>;
   encodeVideo: Method<EncodeRequest, Checkpoint, EncodeEvent>;
   packVideo: Method<PackRequest, void, PackEvent, Uint8Array | void>;
   /** Runs until cancelled. Each idle worker hands in the frame that it drew, if any, and is told the next. */

@@ -6,7 +6,7 @@ import type { Renderer } from '../renderer';
 const TRIAL_SAMPLES = 6e6;
 
 /** Times a frame on every worker at two qualities, which parts the cost of a frame from the cost of its samples. */
-export async function estimateSeconds(renderer: Renderer, animation: Animation, signal: AbortSignal): Promise<number> {
+export async function estimateFrame(renderer: Renderer, animation: Animation, signal: AbortSignal): Promise<number> {
   const { width, height } = animation;
   const frames = frameCount(animation);
   const samples = Array.from({ length: renderer.threads }, (_, index) =>
@@ -25,5 +25,5 @@ export async function estimateSeconds(renderer: Renderer, animation: Animation, 
   await secondsPerFrame(low);
   const [atLow, atHigh] = [await secondsPerFrame(low), await secondsPerFrame(high)];
   const perQuality = Math.max((atHigh - atLow) / (high - low), atHigh / high / 8);
-  return frames * (atHigh + perQuality * (animation.quality - high));
+  return atHigh + perQuality * (animation.quality - high);
 }

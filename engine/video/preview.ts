@@ -1,5 +1,5 @@
 import { frameAt } from '@/flame/animation';
-import { LIMITS, type Animation } from '@/flame/schema';
+import type { Animation } from '@/flame/schema';
 import type { CallContext, PreviewDelivery, PreviewOrder, VideoMethods } from '../protocol';
 import type { RenderedImage, Renderer } from '../renderer';
 
@@ -17,14 +17,15 @@ async function compress({ pixels, width, height }: RenderedImage, transparent: b
 export async function previewAnimation(
   renderer: Renderer,
   animation: Animation,
+  whenFree: () => Promise<unknown>,
   { emit, signal }: CallContext<VideoMethods['previewAnimation']>,
 ): Promise<void> {
-  const sharp = { ...animation, motionBlur: 0 };
+  const unblurred = { ...animation, motionBlur: 0 };
 
   async function draw(order: PreviewOrder): Promise<PreviewDelivery> {
-    const { frame, level, width, height, quality } = order;
-    // Blur would not show in a frame that is rougher than any export.
-    const content = frameAt(quality < LIMITS.quality.min ? sharp : animation, frame, () => level);
+    const { frame, level, width, height, quality, finish } = order;
+    await whenFree();
+    const content = frameAt(finish === 'rough' ? unblurred : animation, frame, () => level);
     const image = await renderer.image({ ...content, width, height, quality }, signal);
     return { order, file: await compress(image, content.fractal.render.background === 'transparent') };
   }

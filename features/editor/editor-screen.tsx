@@ -2,6 +2,7 @@ import FileQuestion from 'lucide-react-native/icons/file-question-mark';
 import { useMemo } from 'react';
 import { EmptyState, Header, IconButton, SavePill, Screen } from '@/components';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { AnimateButton } from '@/features/animate/components/animate-button';
 import { fractals } from '@/features/library/store';
 import type { ScreenProps } from '@/features/navigation/routes';
 import { Editor } from './components/editor';
@@ -29,6 +30,7 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>) {
       title={name}
       status={<SavePill status={status} onRetry={fractals.flush} />}
     >
+      <AnimateButton />
       <IconButton icon={Ellipsis} label="More for this fractal" onPress={showFractalMenu} />
     </Editor>
   );

@@ -5,6 +5,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type Routes = {
   Tabs: { screen: 'Library' | 'Store' | 'Settings' } | undefined;
   Editor: { fractalId: string };
+  Animate: { animationId: string };
+  Sequencer: { animationId: string };
+  /** The Editor, on a keyframe of an animation. */
+  Keyframe: { animationId: string; clipId: string; index: number; title: string };
   /** The Store, over whatever led to it. */
   AddOns: undefined;
   Licences: undefined;

@@ -1,6 +1,6 @@
 import { matrixAt } from '../edits';
 import { replaced } from '../edits/lists';
-import type { Clip, CurveBinding, Fractal, Transform } from '../schema';
+import { clamp, type Clip, type CurveBinding, type Fractal, type Transform } from '../schema';
 import { bindablesOf, type Bindable } from './parameters';
 
 const inKeyframes = ({ keyframes }: Clip, path: string): (Bindable | undefined)[] =>
@@ -24,6 +24,13 @@ export function bindingProblem(clip: Clip, { path, min, max }: CurveBinding): st
     const lowest = limits.min > 0 && limits.min < 1e-6 ? 'above 0' : `at least ${limits.min}`;
     return `${label} must be ${lowest} and at most ${limits.max.toLocaleString('en')}.`;
   }
+}
+
+/** Starts from the parameter's own value, with a swing that shows and that its limits allow. */
+export function newBinding({ path, value, limits }: Bindable): CurveBinding {
+  const swing = Math.abs(value) / 2 || 0.5;
+  const [min, max] = value + swing <= limits.max ? [value, value + swing] : [clamp(value - swing, limits), value];
+  return { path, min, max, source: 'audio' };
 }
 
 export function boundValue({ min, max }: CurveBinding, level: number, { whole }: Bindable): number {

@@ -47,7 +47,7 @@ export function newClip(start: number, snapshots: Fractal[]): Clip {
   return { id: newId(), start, duration: FIRST_SECONDS, keyframes, bindings: [] };
 }
 
-const UNEXPORTED = { status: 'draft', progress: 0, outputUri: null, thumbnailUri: '' } as const;
+const UNEXPORTED = { status: 'draft', progress: 0, outputUri: null } as const;
 
 /** A loop of the snapshot, with a copy of it waiting as the end of a morph. */
 export function newAnimation(snapshot: Fractal): Animation {

@@ -101,7 +101,6 @@ const fieldsSchema = z.object({
   status: z.enum(['draft', 'rendering', 'done', 'failed']),
   progress: unitField,
   outputUri: z.string().nullable(),
-  thumbnailUri: z.string(),
   updatedAt: timeField,
 });
 

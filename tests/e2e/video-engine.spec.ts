@@ -12,6 +12,7 @@ const fractal = video.swirlingFractal();
 
 // All of these drive the phone's engine page, with only strings between it and the app's own export code.
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   folder: async ({}, provide) => {
     const folder = video.scratchFolder();
     await provide(folder);

@@ -1,0 +1,45 @@
+import { useFocusEffect } from '@react-navigation/native';
+import ChartGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
+import { useCallback } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { IconButton } from '@/components';
+import type { ScreenProps } from '@/features/navigation/routes';
+import { openSequencer } from '@/features/sequencer/open-sequencer';
+import type { Animation } from '@/flame/schema';
+import { AnimatePanel } from './components/animate-panel';
+import { Gone, UndoButtons, Workspace } from './components/workspace';
+import { Stage } from './preview/stage';
+import { Transport } from './preview/transport';
+import { usePlayer } from './preview/use-player';
+import { animations } from './store';
+
+function Animate({ animation }: { animation: Animation }) {
+  const player = usePlayer(animation);
+  const keepsStill = useReducedMotion();
+  useFocusEffect(useCallback(() => void (keepsStill || player.play()), [player, keepsStill]));
+  return (
+    <Workspace
+      animation={animation}
+      previewShare={0.46}
+      actions={
+        <>
+          <UndoButtons id={animation.id} />
+          <IconButton icon={ChartGantt} label="Sequencer" onPress={() => openSequencer(animation)} />
+        </>
+      }
+      preview={
+        <>
+          <Stage animation={animation} player={player} />
+          <Transport animation={animation} player={player} />
+        </>
+      }
+    >
+      <AnimatePanel animation={animation} player={player} />
+    </Workspace>
+  );
+}
+
+export function AnimateScreen({ route }: ScreenProps<'Animate'>) {
+  const animation = animations.useRecord(route.params.animationId);
+  return animation ? <Animate key={animation.id} animation={animation} /> : <Gone title="Animate" />;
+}
