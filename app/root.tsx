@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { attempt, ControlProviders, showError } from '@/components';
+import { startAnimations } from '@/features/animate/launch';
 import { settleAbandonedJobs } from '@/features/jobs/store';
 import { startSettings } from '@/features/settings/store';
 import { startShop } from '@/features/store/shop';
@@ -21,6 +22,7 @@ function App() {
     // Without it the app still works; it only needs a connection to start.
     keepForOffline().catch(() => {});
     void attempt(settleAbandonedJobs);
+    void attempt(startAnimations);
     return useRecordReports.subscribe(({ failure }, before) => failure !== before.failure && showError(failure));
   }, []);
   return <Navigator />;

@@ -2,15 +2,30 @@ import Dices from 'lucide-react-native/icons/dices';
 import Flame from 'lucide-react-native/icons/flame';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { attempt, Button, EmptyState, Header, IconButton, Loading, Screen, showMenu } from '@/components';
+import {
+  attempt,
+  Button,
+  EmptyState,
+  Header,
+  IconButton,
+  Loading,
+  Screen,
+  SegmentedControl,
+  showMenu,
+} from '@/components';
 import { useLayout } from '@/hooks/use-layout';
+import { AnimationGrid } from '../animate/components/animation-grid';
+import { animations } from '../animate/store';
 import { ExportsButton } from '../jobs/components/exports-button';
 import { Findings } from './components/findings';
 import { FractalGrid } from './components/fractal-grid';
 import { LibraryTile } from './components/library-tile';
 import { fractals } from './store';
 import { useShownFractals, useStarters } from './use-library-screen';
+
+const KINDS = ['Fractals', 'Animations'].map((label) => ({ value: label, label }));
 
 function NoFractals({ starters, running }: ReturnType<typeof useStarters>) {
   const phase = fractals.useStore((state) => state.phase);
@@ -55,6 +70,8 @@ export function LibraryScreen() {
   const shown = useShownFractals();
   const { starters, running } = useStarters();
   const { columns } = useLayout();
+  const hasAnimations = animations.useStore(({ records }) => records.size > 0);
+  const [kind, setKind] = useState('Fractals');
   return (
     <Screen>
       <Header title="Library">
@@ -80,7 +97,12 @@ export function LibraryScreen() {
         )}
       </Header>
       <Findings />
-      {shown.length > 0 ? (
+      {hasAnimations && (
+        <SegmentedControl label="Show" className="mx-5 my-1 max-w-sm" options={KINDS} value={kind} onChange={setKind} />
+      )}
+      {hasAnimations && kind === 'Animations' ? (
+        <AnimationGrid />
+      ) : shown.length > 0 ? (
         <FractalGrid items={shown} columns={columns} renderItem={(fractal) => <LibraryTile fractal={fractal} />} />
       ) : (
         <NoFractals starters={starters} running={running} />

@@ -1,7 +1,6 @@
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Badge, EmptyState, ScrollingGrid } from '@/components';
+import { Badge, ScrollingGrid } from '@/components';
 import { formatDuration } from '@/features/jobs/format';
 import { LibraryCard } from '@/features/library/components/library-card';
 import { durationOf } from '@/flame/animation';
@@ -46,9 +45,6 @@ export function AnimationGrid() {
       columns={useLayout().columns}
       keyOf={({ id }) => id}
       renderItem={(animation) => <Tile animation={animation} />}
-      ListEmptyComponent={
-        <EmptyState icon={Clapperboard} title="No animations yet" message="Open a fractal and tap Animate." />
-      }
     />
   );
 }

@@ -100,7 +100,6 @@ export function planRestore(backup: Library, library: Library): RestorePlan {
     status: 'draft',
     progress: 0,
     outputUri: null,
-    thumbnailUri: '',
   }));
   return { fractals, scripts, animations, present, problems };
 }

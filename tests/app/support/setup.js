@@ -17,3 +17,13 @@ jest.mock('expo-media-library', () => ({
 }));
 jest.mock('expo-video', () => ({ useVideoPlayer: () => ({}), VideoView: require('react-native').View }));
 jest.mock('@/build/phone-page', () => ({ PHONE_PAGE: '<!doctype html>' }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => ({
+    seekTo: jest.fn(async () => {}),
+    play: jest.fn(),
+    pause: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  })),
+}));
