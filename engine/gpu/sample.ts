@@ -8,8 +8,8 @@ import { stepShader, type Formulas } from './step-shader';
 import { tableOf } from './table';
 
 const WALKERS = { min: 256, max: 2 ** 16 };
-/** In steps, as on the CPU. */
-const LIFE = { min: 1000, max: 8192 };
+/** In steps. Each is a draw call, so a GPU does better than the CPU with more walkers and shorter lives. */
+const LIFE = { min: 256, max: 8192 };
 /** Runs for each of several GPUs to take as it comes free, since they differ in speed. */
 const RUNS_PER_DEVICE = 4;
 /** Hot bins are thinned in each batch, so their noise falls with the number of batches. */

@@ -26,7 +26,7 @@ export function DeviceChoice({ label = 'Device', icon, value, onChange }: Device
     { value: 'gpu', label: 'GPU', icon: isUnlocked ? Gpu : Lock },
   ];
   return (
-    <Row label={label} icon={icon} caption={isUnlocked ? undefined : 'The GPU is an add-on'}>
+    <Row label={label} icon={icon} caption={isUnlocked ? undefined : 'GPU is an add-on'}>
       <SegmentedControl
         label={label}
         className="w-40"

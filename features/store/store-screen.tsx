@@ -21,7 +21,7 @@ export function StoreScreen({ onBack }: { onBack?(): void }) {
 
   return (
     <Screen bottomInset={Boolean(onBack)}>
-      <Header title="Store" onBack={onBack}>
+      <Header title={billing.kind === 'local' ? 'Store (test)' : 'Store'} onBack={onBack}>
         {waitingFor && <ActivityIndicator aria-label="Waiting for the store" color={muted} />}
         {billing.kind !== 'absent' && (
           <Button size="pill" className="mx-3" label="Restore" disabled={waitingFor !== null} onPress={restore} />

@@ -43,8 +43,9 @@ async function deliver(purchase: Purchase): Promise<void> {
 
 async function connect(): Promise<void> {
   if (!isListening) {
-    // Before connecting, which is when iOS replays what is unfinished.
-    purchaseUpdatedListener((purchase) => void deliver(purchase).catch((error) => buying?.reject(error)));
+    // Before connecting, which is when iOS replays what is unfinished. A refund repeats its purchase's id.
+    const hear = (purchase: Purchase): void => void deliver(purchase).catch((error) => buying?.reject(error));
+    purchaseUpdatedListener(hear, { dedupeTransactionIOS: false });
     purchaseErrorListener((error) => buying?.reject(error));
     isListening = true;
   }
@@ -67,7 +68,7 @@ function purchase(product: Product): Promise<Holding> {
   return new Promise((resolve, reject) => {
     buying = { product, resolve, reject };
     requestPurchase({ type: 'in-app', request: { apple: { sku }, google: { skus: [sku] } } })
-      // iOS sends no second event for a transaction that it has announced before.
+      // In case no event follows. Delivering twice does no harm.
       .then((result) => Promise.all([result ?? []].flat().map(deliver)))
       .catch(reject);
   });

@@ -8,7 +8,11 @@ import type { LentGpu } from './session';
 async function untilActive(): Promise<void> {
   if (AppState.currentState !== 'inactive' && AppState.currentState !== 'background') return;
   await new Promise<void>((resolve) => {
-    const stop = onActiveChange((active) => active && (stop(), resolve()));
+    const stop = onActiveChange((active) => {
+      if (!active) return;
+      stop();
+      resolve();
+    });
   });
 }
 
@@ -27,6 +31,7 @@ export async function openExpoGl(): Promise<LentGpu | undefined> {
       return answer;
     },
     async close() {
+      await untilActive();
       // In a browser, expo-gl destroys nothing.
       gl.getExtension('WEBGL_lose_context')?.loseContext();
       await GLView.destroyContextAsync(gl);

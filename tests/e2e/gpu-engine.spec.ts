@@ -1,11 +1,14 @@
 import { expect, test } from '@playwright/test';
+import { FIRST_CHECKPOINT } from '@/engine/protocol';
 import { DEFAULT_CAMERA, newLayer, newTransform, newVariation } from '@/flame/defaults';
 import { VARIATION_NAMES, VARIATIONS } from '@/flame/variations';
+import { inGpuSession } from '@/services/gpu/session';
 import { withRender } from '../support/engine';
 import { dotAt, fractalOf, layerOf, squareAt, swirlLayer } from '../support/flames';
 import { phoneEngine } from '../support/phone-bridge';
 import { PHONE_GL } from '../support/phone-gl';
-import { lendGpu, renderOnCpu, renderOnGpu } from './support/gpu';
+import { smallAnimation, swirlingFractal } from '../support/video';
+import { decodePngs, lendGpu, renderOnCpu, renderOnGpu } from './support/gpu';
 
 const SIZE = {
   width: 48,
@@ -133,6 +136,26 @@ test('strips join up, and one seed gives one picture', async () => {
   expect(pictures[0].equals(pictures[1])).toBe(true);
 });
 
+test("a video's frames, with motion blur, match the CPU's", async () => {
+  const { width, height } = SIZE;
+  const animation = { ...smallAnimation(swirlingFractal(), 1, { output: 'frames', motionBlur: 1 }), quality: 100 };
+  async function lastFrames(gpu = undefined) {
+    const files = [];
+    const plan = { width, height, container: 'zip', codec: 'png' };
+    const onEvent = ({ bytes }) => void files.push(bytes.subarray(Buffer.from(bytes).indexOf('PNG') - 1));
+    const from = { ...FIRST_CHECKPOINT, frame: 22 };
+    await phone.engine.call('encodeVideo', { animation, loudness: null, plan, from, gpu }, { onEvent });
+    return decodePngs(files);
+  }
+  const cpu = await lastFrames();
+  const notices = [];
+  const gpu = await inGpuSession(phone.engine, { onNotice: (notice) => notices.push(notice) }, lastFrames);
+
+  expect(notices).toEqual([]);
+  expect(gpu[0].equals(cpu[0])).toBe(false);
+  for (const frame of [0, 1]) expect(difference(gpu[frame], cpu[frame])).toBeLessThan(difference(cpu[0], cpu[1]) / 3);
+});
+
 test('a job is split over distinct GPUs, and one GPU is listed once', async () => {
   expect(await phone.engine.call('probeGpus', { lent: false })).toEqual([{ name: 'Test GPU', isUsable: true }]);
   await setFaults({ twoGpus: true });
@@ -187,8 +210,8 @@ for (const [when, fractal, faults, reason] of FALLBACKS) {
 }
 
 test('a GPU that is lost part-way offers the CPU, and fails the job only if that is declined', async () => {
-  const long = withRender(SWIRL, { quality: 600 });
-  const loseSoon = async () => setFaults({ lostAfterPlots: ((await glLog()).plots['Test GPU'] ?? 0) + 60 });
+  const long = withRender(SWIRL, { quality: 400 });
+  const loseSoon = async () => setFaults({ lostAfterPlots: ((await glLog()).plots['Test GPU'] ?? 0) + 28 });
 
   await loseSoon();
   const { pictures, offers } = await renderOnGpu(phone.engine, [long]);

@@ -44,7 +44,7 @@ export function AddOnCard({ product }: { product: Product }) {
         <View className="gap-2">
           <Button icon={Timer} label="Start GPU trial" onPress={() => attempt(startTrial)} />
           <Text variant="caption" tone="muted" className="text-center">
-            Free for {TRIAL_DAYS} days, with no watermark. It ends by itself.
+            Free for {TRIAL_DAYS} days, with no watermark.
           </Text>
         </View>
       )}
