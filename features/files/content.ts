@@ -1,18 +1,19 @@
-import type { Content } from '@/engine/protocol';
+import { Cancelled, type Content } from '@/engine/protocol';
 import { bytesToImport, titleOf } from '@/flame/formats/file-source';
 import { Refusal } from '@/flame/refusal';
 import type { PickedFile } from '@/services/picker';
+import { writeFailureReason } from '@/services/records';
 
 export async function contentOf(file: PickedFile): Promise<Content> {
   return { content: await bytesToImport(file), title: titleOf(file.name) };
 }
 
-/** The readers speak of "it". This puts what they were reading before their reason. */
-export async function naming<Result>(failure: string, read: () => Promise<Result>): Promise<Result> {
+/** Puts what failed before the reason, which speaks only of "it". */
+export async function naming<Result>(failure: string, work: () => Promise<Result>): Promise<Result> {
   try {
-    return await read();
+    return await work();
   } catch (error) {
-    throw error instanceof Refusal ? new Refusal(`${failure} ${error.message}`) : error;
+    throw error instanceof Cancelled ? error : new Refusal(`${failure} ${writeFailureReason(error)}`);
   }
 }
 

@@ -6,6 +6,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Header, Row, Screen, ScrollArea, SegmentedControl, Text, type Option } from '@/components';
+import { BackupRows } from '@/features/files/components/backup-rows';
 import { push } from '@/features/navigation/routes';
 import { useThemeSetting, type ThemeSetting } from '@/hooks/use-theme';
 import { CacheRow } from './components/cache-row';
@@ -48,6 +49,7 @@ export function SettingsScreen() {
           <Row icon={Stethoscope} label="Device check" onPress={showDeviceCheck} />
         </Section>
         <Section title="Storage">
+          <BackupRows />
           <CacheRow />
         </Section>
         <Section title="About">

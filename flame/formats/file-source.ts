@@ -9,7 +9,7 @@ export function checkFileSize(bytes: number): void {
 
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 /** The fractal comes before the pixels, so a PNG of any size opens from this much of its start. */
-export const PNG_START_BYTES = 4 * 2 ** 20;
+export const PNG_START_BYTES = 8 * 2 ** 20;
 
 export const isPng = (bytes: Uint8Array): boolean => PNG_SIGNATURE.every((byte, index) => bytes[index] === byte);
 

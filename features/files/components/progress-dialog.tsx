@@ -2,6 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { Button, Dialog, ProgressBar, prompt } from '@/components';
 import { useColors } from '@/hooks/use-theme';
+import { keepingAwake } from '@/services/keep-awake';
 
 export interface Progress {
   /** From 0 to 1. */
@@ -45,7 +46,8 @@ export async function withProgress<Result>(
   const progress = createStore<number | null>(() => null);
   const controller = new AbortController();
   const cancel = cancellable ? () => controller.abort() : undefined;
-  const working = work({ report: (share) => progress.setState(share, true), signal: controller.signal });
+  const report = (share: number): void => progress.setState(share, true);
+  const working = keepingAwake(title, () => work({ report, signal: controller.signal }));
   const timer = setTimeout(() => {
     void prompt<unknown>((answer, open) => {
       if (open) working.then(answer, answer);
