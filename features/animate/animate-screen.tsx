@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import ChartGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
 import { useCallback } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { IconButton } from '@/components';
+import { Button } from '@/components';
 import type { ScreenProps } from '@/features/navigation/routes';
 import { openSequencer } from '@/features/sequencer/open-sequencer';
 import type { Animation } from '@/flame/schema';
@@ -24,7 +23,7 @@ function Animate({ animation }: { animation: Animation }) {
       actions={
         <>
           <UndoButtons id={animation.id} />
-          <IconButton icon={ChartGantt} label="Sequencer" onPress={() => openSequencer(animation)} />
+          <Button label="Sequencer" size="pill" className="mr-2" onPress={() => openSequencer(animation)} />
         </>
       }
       preview={

@@ -5,7 +5,7 @@ import { resizeClip } from '@/flame/animation';
 import { LIMITS, type Animation } from '@/flame/schema';
 import type { Player } from '../preview/player';
 import { editClip, setFields } from '../store';
-import { ExportBar, LastExport } from './export-bar';
+import { ExportBar } from './export-bar';
 import { LoopCards } from './loop-cards';
 import { MorphCard } from './morph-card';
 import { VideoCards } from './video-cards';
@@ -19,7 +19,6 @@ export function AnimatePanel({ animation, player }: { animation: Animation; play
   const { id, motion, clips } = animation;
   return (
     <ScrollArea footer={<ExportBar animation={animation} player={player} />}>
-      <LastExport animation={animation} />
       <SegmentedControl<Animation['motion']>
         label="Motion"
         options={MOTION_OPTIONS}

@@ -64,8 +64,7 @@ export class FrameCache {
 
   /** How much of the window has a picture, and how much a sharp one. */
   coverage(): { rough: number; sharp: number } {
-    let sharp = 0;
-    for (const { order } of this.kept.values()) if (order.finish === 'sharp') sharp++;
+    const sharp = [...this.kept.values()].filter(({ order }) => order.finish === 'sharp').length;
     return { rough: Math.min(1, this.kept.size / this.window), sharp: Math.min(1, sharp / this.window) };
   }
 

@@ -16,7 +16,9 @@ interface StageProps {
 function Overlay({ animation, player }: StageProps) {
   const error = usePlayerState(player, (state) => state.error);
   const isEmpty = usePlayerState(player, ({ picture }) => !picture);
-  const stage = useExportStage((stages) => stages[animation.id]);
+  const sharpened = usePlayerState(player, ({ sharp }) => 5 * Math.floor(20 * sharp));
+  const stage = useExportStage((stages) => stages[animation.id]) ?? 'Starting the export';
+  const news = animation.status === 'rendering' ? stage : sharpened < 100 && `Sharpening ${sharpened}%`;
   if (error) {
     return (
       <View role="alert" className="absolute inset-0 items-center justify-center bg-tile p-4">
@@ -29,9 +31,9 @@ function Overlay({ animation, player }: StageProps) {
   return (
     <View className="absolute inset-0">
       {isEmpty && <Loading label="Drawing the preview" />}
-      {animation.status === 'rendering' && (
-        <View className="absolute inset-x-0 bottom-2 items-center">
-          <Badge label={stage ?? 'Starting the export'} />
+      {news && (
+        <View className="absolute bottom-1.5 right-1.5">
+          <Badge label={news} />
         </View>
       )}
     </View>

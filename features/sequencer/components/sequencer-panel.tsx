@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { Banner, Button, Card, Row, ScrollArea, SegmentedControl } from '@/components';
-import { ExportBar, LastExport } from '@/features/animate/components/export-bar';
+import { ExportBar } from '@/features/animate/components/export-bar';
 import { SnapshotPicture } from '@/features/animate/components/snapshot-picture';
 import { VideoCards } from '@/features/animate/components/video-cards';
 import { formatTime } from '@/features/animate/format-time';
@@ -30,7 +30,6 @@ export function SequencerPanel({
         {section === 'Clip' && <ClipCards animation={animation} clip={clip} />}
         {section === 'Audio' && <AudioCard animation={animation} envelope={envelope} player={player} />}
         {section === 'Audio' && <BindingsCard animation={animation} clip={clip} />}
-        {section === 'Export' && <LastExport animation={animation} />}
         {section === 'Export' && <VideoCards animation={animation} />}
       </ScrollArea>
     </>
