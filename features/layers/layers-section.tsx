@@ -15,12 +15,12 @@ export function LayersSection() {
   usePreviewTool(placing ? PLACEMENT_TOOL : null);
   return (
     <ScrollArea className="gap-2">
+      <Button label="Add layer" icon={Plus} onPress={showAddLayerMenu} />
       {[...ids].reverse().map((id) => (
         <LayerCard key={id} id={id} selected={id === selectedId}>
           {id === selectedId && <LayerSettings placing={placing} onPlacing={setPlacing} />}
         </LayerCard>
       ))}
-      <Button label="Add layer" icon={Plus} onPress={showAddLayerMenu} />
     </ScrollArea>
   );
 }

@@ -18,6 +18,8 @@ const VIEWPOINTS = [
   { label: 'Y–Z', yaw: -90, pitch: 90 },
 ].map(({ label, ...angles }) => ({ label, value: spaceToPlane({ ...DEFAULT_CAMERA, ...angles }) }));
 
+const onAffine = (change: (matrix: number[]) => number[]) => onMatrix('affine', change);
+
 export function ModellerPanel() {
   const transform = useSelectedTransform();
   const [viewpoint, setViewpoint] = useState(VIEWPOINTS[0].value);
@@ -41,12 +43,7 @@ export function ModellerPanel() {
           onChange={setViewpoint}
         />
         <Card>
-          <MatrixFields
-            key={transform.id}
-            name="Matrix"
-            matrix={transform.affine}
-            lift={(change) => onMatrix('affine', change)}
-          />
+          <MatrixFields key={transform.id} name="Matrix" matrix={transform.affine} lift={onAffine} />
         </Card>
         <CameraCard />
       </ScrollArea>

@@ -27,8 +27,9 @@ export function leadingVariation({ variations }: Transform): string {
 export interface TransformSummary {
   id: string;
   name: string;
-  /** Its number, or "Final", and its leading variation. */
-  short: string;
+  /** Its number, or "Final". */
+  tag: string;
+  variation: string;
   color: string;
   /** It only ever follows one other transform. */
   linked: boolean;
@@ -39,7 +40,8 @@ export function summarize(layer: Layer): TransformSummary[] {
   const summary = (transform: Transform, index: number): TransformSummary => ({
     id: transform.id,
     name: transformName(layer, transform),
-    short: `${index < 0 ? 'Final' : index + 1} · ${leadingVariation(transform)}`,
+    tag: index < 0 ? 'Final' : String(index + 1),
+    variation: leadingVariation(transform),
     color: transformColor(layer, transform),
     linked: linked.includes(index),
   });

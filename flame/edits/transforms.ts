@@ -103,7 +103,7 @@ export function deleteTransform(layer: Layer, id: string): Layer {
   return withXaos(layer, without(transforms, index), rows.map(withExit));
 }
 
-/** Adds a transform that always and only follows this one, and draws in its place. The picture does not change. */
+/** Adds a transform that always and only follows this one, and draws in its place. The shape does not change. */
 export function addLinkedTransform(layer: Layer, id: string): Layer {
   requireRoom(layer, 1);
   const index = indexIn(layer, id);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Slider } from '@/components';
 import { angleOf, rotateMatrix, scaleMatrix, sizeOf } from '@/flame/edits';
 import { ANGLE_SLIDER } from '../angle-slider';
@@ -5,15 +6,13 @@ import { editing } from '../store';
 import { MatrixFields, type MatrixProps } from './matrix-fields';
 import { MatrixSteps } from './matrix-steps';
 
-/** Every way to change a matrix without its handles. Give it a `lift` that stays the same between renders. */
-export function MatrixEditor({ name, matrix, lift }: MatrixProps) {
-  const size = sizeOf(matrix);
+const AngleAndSize = memo(function AngleAndSize(props: Pick<MatrixProps, 'lift'> & { angle: number; size: number }) {
+  const { angle, size, lift } = props;
   return (
     <>
-      <MatrixSteps lift={lift} />
       <Slider
         label="Angle"
-        value={angleOf(matrix)}
+        value={angle}
         {...ANGLE_SLIDER}
         {...editing((degrees) => lift((old) => rotateMatrix(old, degrees - angleOf(old))))}
       />
@@ -27,6 +26,16 @@ export function MatrixEditor({ name, matrix, lift }: MatrixProps) {
         disabled={size === 0}
         {...editing((wanted) => lift((old) => scaleMatrix(old, wanted / sizeOf(old))))}
       />
+    </>
+  );
+});
+
+/** Every way to change a matrix without its handles. */
+export function MatrixEditor({ name, matrix, lift }: MatrixProps) {
+  return (
+    <>
+      <MatrixSteps lift={lift} />
+      <AngleAndSize angle={angleOf(matrix)} size={sizeOf(matrix)} lift={lift} />
       <MatrixFields name={name} matrix={matrix} lift={lift} />
     </>
   );

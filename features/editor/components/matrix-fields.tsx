@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { NumberField, Text } from '@/components';
 import { CORNERS, dimensionOf } from '@/flame/edits';
@@ -7,9 +8,21 @@ export interface MatrixProps {
   /** Begins the label of each field. */
   name: string;
   matrix: number[];
-  /** Lifts a change of this matrix to the fractal. */
+  /** Lifts a change of this matrix to the fractal. Keep it the same between renders, so that a drag redraws little. */
   lift(change: (matrix: number[]) => number[]): Edit;
 }
+
+type CoefficientProps = Pick<MatrixProps, 'lift'> & { label: string; value: number; index: number };
+
+const Coefficient = memo(function Coefficient({ index, lift, ...field }: CoefficientProps) {
+  return (
+    <NumberField
+      className="w-auto flex-1 px-1"
+      {...field}
+      {...editing((value) => lift((old) => old.map((kept, i) => (i === index ? value : kept))))}
+    />
+  );
+});
 
 /** The coefficients as they stand in the matrix: a column for each axis, then one for the origin. */
 export function MatrixFields({ name, matrix, lift }: MatrixProps) {
@@ -32,12 +45,12 @@ export function MatrixFields({ name, matrix, lift }: MatrixProps) {
           {columns.map((column, place) => {
             const index = row * columns.length + place;
             return (
-              <NumberField
+              <Coefficient
                 key={column}
                 label={`${name} ${column} ${axis.toLowerCase()}`}
                 value={matrix[index]}
-                className="w-auto flex-1 px-1"
-                {...editing((value) => lift((old) => old.map((kept, i) => (i === index ? value : kept))))}
+                index={index}
+                lift={lift}
               />
             );
           })}

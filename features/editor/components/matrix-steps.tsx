@@ -1,6 +1,6 @@
 import Eraser from 'lucide-react-native/icons/eraser';
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
-import FlipVertical from 'lucide-react-native/icons/flip-vertical-2';
+import LevelMirror from 'lucide-react-native/icons/flip-horizontal-2';
+import UprightMirror from 'lucide-react-native/icons/flip-vertical-2';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -18,8 +18,8 @@ const SCALE_STEP = 1.25;
 const STEPS: { label: string; icon: Glyph; change(matrix: number[]): number[] }[] = [
   { label: 'Scale down', icon: Minimize, change: (matrix) => scaleMatrix(matrix, 1 / SCALE_STEP) },
   { label: 'Scale up', icon: Maximize, change: (matrix) => scaleMatrix(matrix, SCALE_STEP) },
-  { label: 'Flip left to right', icon: FlipHorizontal, change: (matrix) => flipMatrix(matrix, 'horizontal') },
-  { label: 'Flip top to bottom', icon: FlipVertical, change: (matrix) => flipMatrix(matrix, 'vertical') },
+  { label: 'Flip left to right', icon: UprightMirror, change: (matrix) => flipMatrix(matrix, 'horizontal') },
+  { label: 'Flip top to bottom', icon: LevelMirror, change: (matrix) => flipMatrix(matrix, 'vertical') },
   { label: 'Reset', icon: Eraser, change: resetMatrix },
 ];
 

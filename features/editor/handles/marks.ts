@@ -13,7 +13,7 @@ function outlines(figure: Figure, color: string, width: number, alpha: number, f
   return faces.map((points) => ({ kind: 'outline', points, color, width, alpha, fillAlpha }));
 }
 
-export const quietMarks = (figure: Figure, color: string): Mark[] => outlines(figure, color, 1.25, 0.7);
+export const quietMarks = (figure: Figure, color: string): Mark[] => outlines(figure, color, 1.5, 0.9);
 
 export function activeMarks(figure: Figure, color: string): Mark[] {
   const handles = handlesOf(figure);

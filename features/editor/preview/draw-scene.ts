@@ -117,11 +117,12 @@ function drawMark(canvas: SkCanvas, paint: SkPaint, mark: Mark, view: Matrix): v
 }
 
 /** `view` takes the picture plane to the screen. */
-export function recordScene({ layers, background, frame, marks }: Scene, view: Matrix): SkPicture {
+export function recordScene({ layers, background, viewport, frame, marks }: Scene, view: Matrix): SkPicture {
   'worklet';
   const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording();
   const paint = Skia.Paint();
+  canvas.clipRect({ x: 0, y: 0, ...viewport }, ClipOp.Intersect, false);
   drawLayers(canvas, paint, layers, view);
   drawBackground(canvas, paint, background, frame);
   dimOutside(canvas, paint, frame);

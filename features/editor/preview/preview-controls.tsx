@@ -1,7 +1,7 @@
 import Layers from 'lucide-react-native/icons/layers';
 import Magnet from 'lucide-react-native/icons/magnet';
 import Scan from 'lucide-react-native/icons/scan';
-import Shrink from 'lucide-react-native/icons/shrink';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge, showMenu, Text, Touchable, type Glyph } from '@/components';
@@ -76,7 +76,7 @@ export const PreviewControls = memo(function PreviewControls({ soloing }: { solo
         <RoundButton label="Fit to view" icon={Scan} onPress={fitToView} />
         {hasTool && hasRoom && (
           <>
-            <RoundButton label="Step back to all handles" icon={Shrink} on={overview} onPress={toggleOverview} />
+            <RoundButton label="Step back to all handles" icon={ZoomOut} on={overview} onPress={toggleOverview} />
             <RoundButton
               label="Snap"
               icon={Magnet}

@@ -16,7 +16,7 @@ import { useWheel } from './use-wheel';
 import { createViewDriver } from './view-driver';
 
 interface PreviewProps {
-  /** The canvas keeps this size and is clipped, since resizing it means a new drawing surface. */
+  /** The most room that the sheet ever leaves. */
   largest: Size;
 }
 
@@ -29,7 +29,12 @@ function LivePreview({ largest, onRetry }: PreviewProps & { onRetry(): void }) {
   const shown = useMemo(() => tool?.shown?.(session) ?? session.fractal, [tool, session]);
   const stage = useMemo(() => stageFor(camera, render, viewport, shrink), [camera, render, viewport, shrink]);
   const setting = useMemo(
-    () => ({ frame: stage.frame, background: render.background, marks: tool?.marks(session, stage) ?? [] }),
+    () => ({
+      viewport: stage.viewport,
+      frame: stage.frame,
+      background: render.background,
+      marks: tool?.marks(session, stage) ?? [],
+    }),
     [stage, render.background, tool, session],
   );
   const request = usePreviewRequest(shown, session);
@@ -48,7 +53,7 @@ function LivePreview({ largest, onRetry }: PreviewProps & { onRetry(): void }) {
   return (
     <>
       <View pointerEvents="none" className="absolute">
-        <SceneCanvas size={largest} scene={scene} view={view} />
+        <SceneCanvas largest={largest} scene={scene} view={view} />
       </View>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} className="flex-1 web:cursor-grab">

@@ -5,16 +5,17 @@ import { recordScene } from './draw-scene';
 import type { Scene } from './scene';
 
 export interface SceneCanvasProps {
-  size: Size;
+  /** A phone's canvas keeps this size and is clipped, since resizing it means a new drawing surface. */
+  largest: Size;
   scene: SharedValue<Scene>;
   view: SharedValue<number[]>;
 }
 
 /** Redraws on the UI thread, so a pinch keeps the screen's rate whatever JavaScript is doing. */
-export function SceneCanvas({ size, scene, view }: SceneCanvasProps) {
+export function SceneCanvas({ largest, scene, view }: SceneCanvasProps) {
   const picture = useDerivedValue(() => recordScene(scene.get(), view.get()));
   return (
-    <Canvas style={size} colorSpace="srgb">
+    <Canvas style={largest} colorSpace="srgb">
       <Picture picture={picture} />
     </Canvas>
   );

@@ -1,4 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import type { Size } from '@/flame/camera';
 import type { BlendMode } from '@/flame/schema';
 import type { Point, Rect } from './stage';
 
@@ -25,6 +26,7 @@ export interface Scene {
   layers: SceneLayer[];
   /** A colour, or "transparent". */
   background: string;
+  viewport: Size;
   frame: Rect;
   marks: Mark[];
 }

@@ -1,23 +1,17 @@
 import { useMemo } from 'react';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { ViewMove } from '@/flame/edits';
+import { followFingers, NO_FINGERS } from './fingers';
 import type { Point } from './stage';
 import type { ViewDriver } from './view-driver';
-import { chain, moveMatrix, NO_MOVE, pivoted } from './view-matrix';
-
-/** Two fingers always turn a little while they pinch. Less than this is not meant. */
-const TWIST_TO_ROTATE = (12 * Math.PI) / 180;
-const TAP_SLOP = 4;
+import { chain, moveMatrix } from './view-matrix';
 
 /** Pan, pinch and twist. The picture follows on the UI thread, and the driver edits the document behind it. */
-export function useViewGesture(view: SharedValue<number[]>, driver: ViewDriver): ComposedGesture {
+export function useViewGesture(view: SharedValue<number[]>, driver: ViewDriver): PanGesture {
   const steering = useSharedValue(false);
   const startView = useSharedValue<number[]>([]);
-  const move = useSharedValue(NO_MOVE);
-  const twisting = useSharedValue(false);
-  const isTap = useSharedValue(true);
+  const fingers = useSharedValue(NO_FINGERS);
 
   return useMemo(() => {
     const { update, finish, tap } = driver;
@@ -31,49 +25,28 @@ export function useViewGesture(view: SharedValue<number[]>, driver: ViewDriver):
       finish();
       if (tapped) tap(tapped);
     };
-    const moveTo = (next: ViewMove, point?: Point): void => {
-      'worklet';
-      move.set(next);
-      isTap.set(false);
-      if (steering.get()) view.set(chain(moveMatrix(next), startView.get()));
-      scheduleOnRN(update, next, point);
-    };
-    const takeOver = (): void => {
-      'worklet';
-      isTap.set(false);
-      scheduleOnRN(letGo);
-    };
 
-    // The pan begins with the first finger and ends with the last, so it brackets the other two.
-    const pan = Gesture.Pan()
-      .withTestId('preview-pan')
-      .averageTouches(true)
-      .minDistance(TAP_SLOP)
+    // The pan only brackets the touches. The stock recognisers drop the start of a move, so the picture would slip.
+    return Gesture.Pan()
+      .withTestId('preview')
+      .minDistance(1)
       .onBegin(({ x, y }) => {
         startView.set(view.get());
-        move.set(NO_MOVE);
-        twisting.set(false);
-        isTap.set(true);
         steering.set(false);
         scheduleOnRN(begin, [x, y] as Point);
       })
-      .onChange(({ x, y, changeX, changeY }) => {
-        const last = move.get();
-        moveTo({ ...last, x: last.x + changeX, y: last.y + changeY }, [x, y]);
+      .onTouchesDown(({ allTouches }) => {
+        const second = allTouches.length > 1;
+        fingers.set({ ...(second ? fingers.get() : NO_FINGERS), touches: allTouches, isTap: !second });
+        if (second) scheduleOnRN(letGo);
       })
-      .onFinalize(({ x, y }) => scheduleOnRN(end, isTap.get() ? ([x, y] as Point) : null));
-
-    const pinch = Gesture.Pinch()
-      .onStart(takeOver)
-      .onChange(({ focalX, focalY, scaleChange }) => moveTo(pivoted(move.get(), [focalX, focalY], scaleChange, 0)));
-
-    const twist = Gesture.Rotation()
-      .onStart(takeOver)
-      .onChange(({ anchorX, anchorY, rotation, rotationChange }) => {
-        if (twisting.get()) moveTo(pivoted(move.get(), [anchorX, anchorY], 1, (rotationChange * 180) / Math.PI));
-        else twisting.set(Math.abs(rotation) > TWIST_TO_ROTATE);
-      });
-
-    return Gesture.Simultaneous(pan, pinch, twist);
-  }, [driver, view, steering, startView, move, twisting, isTap]);
+      .onTouchesMove(({ allTouches }) => {
+        const next = followFingers(fingers.get(), allTouches);
+        fingers.set(next);
+        if (next.isTap) return;
+        if (steering.get()) view.set(chain(moveMatrix(next.move), startView.get()));
+        scheduleOnRN(update, next.move, [allTouches[0].x, allTouches[0].y] as Point);
+      })
+      .onFinalize(({ x, y }) => scheduleOnRN(end, fingers.get().isTap ? ([x, y] as Point) : null));
+  }, [driver, view, steering, startView, fingers]);
 }

@@ -16,3 +16,7 @@ export const useSettledFractal = (): Fractal => usePart(({ history }) => history
 
 export const useSelectedLayer = (): Layer => usePart(({ layer }) => layer);
 export const useSelectedTransform = (): Transform | undefined => usePart(({ transform }) => transform);
+
+/** The selected layer as of the last undo step. */
+export const useSettledLayer = (): Layer =>
+  usePart(({ history, layer }) => history.present.layers.find(({ id }) => id === layer.id) ?? layer);

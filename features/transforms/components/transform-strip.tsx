@@ -3,7 +3,7 @@ import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '@/components';
-import { selectTransform, useSession } from '@/features/editor/store';
+import { selectTransform, useSession, useSettledLayer } from '@/features/editor/store';
 import { summarize, type TransformSummary } from '../transform-look';
 
 /** Part of the chip before the selected one stays in view, to show that there is more. */
@@ -15,12 +15,12 @@ interface TransformChipProps extends TransformSummary {
 }
 
 const TransformChip = memo(function TransformChip(props: TransformChipProps) {
-  const { id, name, short, color, linked, selected, onPlaced } = props;
+  const { id, name, tag, variation, color, linked, selected, onPlaced } = props;
   return (
     <Chip
       role="radio"
-      label={short}
-      aria-label={`${name}: ${short}${linked ? ', linked' : ''}`}
+      label={selected ? `${tag} · ${variation}` : tag}
+      aria-label={`${name}: ${variation}${linked ? ', linked' : ''}`}
       dot={color}
       icon={linked ? Link : undefined}
       selected={selected}
@@ -32,10 +32,10 @@ const TransformChip = memo(function TransformChip(props: TransformChipProps) {
 
 /** The selected layer's transforms in one line, with `children` pinned after it. */
 export function TransformStrip({ children }: { children?: ReactNode }) {
-  const { layer, transform } = useSession(({ layer, transform }) => ({ layer, transform }));
+  const layer = useSettledLayer();
+  const selectedId = useSession(({ transform }) => transform?.id);
   const scroller = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
-  const selectedId = transform?.id;
   const seen = useRef({ places: new Map<string, number>(), selectedId });
 
   useEffect(() => {

@@ -66,7 +66,7 @@ export function WeightSection() {
           return (
             <XaosSlider
               key={id}
-              label={`${direction} ${summaries[other].short}`}
+              label={`${direction} ${other + 1} · ${summaries[other].variation}`}
               value={table[from][to]}
               from={transforms[from].id}
               to={transforms[to].id}
