@@ -10,8 +10,8 @@ module.exports = {
   // `font-semibold` and its kin name font families here.
   corePlugins: { fontWeight: false },
   theme: {
-    fontFamily: mapValues(FONTS, (_, family) => [family]),
     extend: {
+      fontFamily: mapValues(FONTS, (_, family) => [family]),
       colors: mapValues(COLORS.light, (name) => `rgb(var(--${name}) / <alpha-value>)`),
       borderRadius: { segment: '10px' },
     },

@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { UnderOverlays } from './overlays/overlay';
 import { PromptHost } from './overlays/prompt-host';
 import { Toasts } from './overlays/toasts';
 import { ThemeRoot } from './theme-root';
@@ -15,7 +16,7 @@ export function ControlProviders({ children }: PropsWithChildren) {
         <KeyboardProvider>
           <ThemeRoot>
             <OverlayProvider>
-              {children}
+              <UnderOverlays>{children}</UnderOverlays>
               <PromptHost />
             </OverlayProvider>
             <Toasts />

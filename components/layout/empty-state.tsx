@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { isValidElement, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useColors } from '@/hooks/use-theme';
 import { Icon, type Glyph } from '../icon';
 import { Text } from '../text';
 
 interface EmptyStateProps {
-  icon: Glyph;
+  /** An icon on a disc, or a picture in the disc's place. */
+  icon: Glyph | ReactElement;
   title: string;
   /** One sentence that says what to do next. */
   message?: string;
@@ -16,9 +17,13 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   return (
     <ScrollView contentContainerClassName="grow items-center justify-center gap-2 px-6 py-6">
-      <View className="mb-2 h-20 w-20 items-center justify-center rounded-full bg-tile">
-        <Icon as={icon} size={40} tone="muted" />
-      </View>
+      {isValidElement(icon) ? (
+        icon
+      ) : (
+        <View className="mb-2 h-20 w-20 items-center justify-center rounded-full bg-tile">
+          <Icon as={icon as Glyph} size={40} tone="muted" />
+        </View>
+      )}
       <Text variant="heading" className="text-center">
         {title}
       </Text>

@@ -1,10 +1,27 @@
 import { OverlayContainer } from '@gluestack-ui/core/overlay/aria';
 import { FocusScope } from '@gluestack-ui/utils/aria';
-import type { ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { create } from 'zustand';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { MOTION } from '@/constants/theme';
 import { useDismissKey } from '@/hooks/use-dismiss-key';
 import { MotionView } from '../motion-view';
+
+const useOpenCount = create(() => 0);
+
+/** Holds what overlays cover, and hides it from a phone's screen reader meanwhile. A browser has `aria-modal`. */
+export function UnderOverlays({ children }: PropsWithChildren) {
+  const covered = useOpenCount() > 0;
+  return (
+    <View
+      className="flex-1"
+      accessibilityElementsHidden={covered}
+      importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
+    >
+      {children}
+    </View>
+  );
+}
 
 interface OverlayProps {
   label: string;
@@ -21,6 +38,11 @@ interface OverlayProps {
  */
 export function Overlay({ label, onDismiss, leaving, children }: OverlayProps) {
   useDismissKey(onDismiss);
+  useEffect(() => {
+    if (leaving) return;
+    useOpenCount.setState((count) => count + 1);
+    return () => useOpenCount.setState((count) => count - 1);
+  }, [leaving]);
   return (
     <OverlayContainer>
       <FocusScope contain restoreFocus autoFocus>

@@ -30,7 +30,8 @@ export function Sheet(props: SheetProps) {
   if (props.open && !present) setPresent(true);
 
   useEffect(() => {
-    if (props.open) return;
+    // The keyboard of the screen underneath would cover it.
+    if (props.open) return Keyboard.dismiss();
     const timer = setTimeout(() => setPresent(false), MOTION.dialog);
     return () => clearTimeout(timer);
   }, [props.open]);
@@ -56,7 +57,6 @@ function Panel({ open, onClose, title, size = 'tall', actions, children }: Sheet
     current?.close();
     return () => current?.expand();
   }, [open]);
-  useEffect(() => Keyboard.dismiss, []);
 
   const header = (
     <View className="flex-row items-center pb-1 pl-5 pr-2">

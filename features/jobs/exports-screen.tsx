@@ -1,22 +1,56 @@
 import Images from 'lucide-react-native/icons/images';
-import { EmptyState, Header, Screen, ScrollingGrid } from '@/components';
+import Trash from 'lucide-react-native/icons/trash';
+import { View } from 'react-native';
+import { EmptyState, Header, Picture, Screen, ScrollingGrid } from '@/components';
+import { LibraryCard } from '@/features/library/components/library-card';
+import { push, type ScreenProps } from '@/features/navigation/routes';
+import { useFileUri } from '@/hooks/use-file-uri';
 import { useLayout } from '@/hooks/use-layout';
-import type { ScreenProps } from '../navigation/routes';
-import { JobCard } from './components/job-card';
-import { jobs } from './store';
+import { JobCard, SAVE_LOOK } from './components/job-card';
+import { askToDeleteExport, saveExport } from './delivery';
+import { formatOf } from './format';
+import { jobs, posterPath, type Job } from './store';
+
+function ExportTile({ job }: { job: Job }) {
+  const poster = useFileUri(posterPath(job.id));
+  return (
+    <LibraryCard
+      record={job}
+      badge={`${formatOf(job)} ${job.width} × ${job.height}`}
+      actions={[
+        { ...SAVE_LOOK, run: () => saveExport(job) },
+        { label: 'Delete', icon: Trash, destructive: true, run: () => askToDeleteExport(job) },
+      ]}
+      onOpen={() => push('Viewer', { jobId: job.id })}
+    >
+      <Picture uri={poster ?? undefined} className="w-full rounded-none" />
+    </LibraryCard>
+  );
+}
 
 export function ExportsScreen({ navigation }: ScreenProps<'Exports'>) {
-  const shown = jobs.useAll().filter(({ state }) => state !== 'cancelled');
-  const { columns } = useLayout();
+  const all = jobs.useAll();
+  const done = all.filter(({ state }) => state === 'done');
+  const inOrderOfRunning = all.filter(({ state }) => state !== 'done' && state !== 'cancelled').reverse();
+  const { columns, wide } = useLayout();
   return (
     <Screen bottomInset>
       <Header title="Exports" onBack={navigation.goBack} />
-      {shown.length > 0 ? (
+      {done.length + inOrderOfRunning.length > 0 ? (
         <ScrollingGrid
-          items={shown}
-          columns={columns - 1}
+          items={done}
+          columns={wide ? columns + 1 : columns}
           keyOf={({ id }) => id}
-          renderItem={({ id }) => <JobCard id={id} />}
+          renderItem={(job) => <ExportTile job={job} />}
+          ListHeaderComponent={
+            <View>
+              {inOrderOfRunning.map(({ id }) => (
+                <View key={id} className="p-1.5">
+                  <JobCard id={id} />
+                </View>
+              ))}
+            </View>
+          }
         />
       ) : (
         <EmptyState

@@ -16,7 +16,7 @@ import { startPace } from './pace';
 import { changeJob, jobFolder, jobs, outputPath, posterPath, useProgress, type Job } from './store';
 
 const TRIES = 3;
-const POSTER_SIZE = { width: 240, height: 240 };
+const POSTER_SIZE = { width: 400, height: 400 };
 
 export interface JobContext {
   signal: AbortSignal;

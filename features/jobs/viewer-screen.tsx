@@ -1,15 +1,17 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
-import { attempt, Button, EmptyState, Header, IconButton, Loading, Screen, Text } from '@/components';
+import { attempt, Banner, Button, EmptyState, Header, IconButton, Loading, Screen, Text } from '@/components';
 import { useFileUri } from '@/hooks/use-file-uri';
 import { mediaTypeOf } from '@/services/files/media-type';
 import type { ScreenProps } from '../navigation/routes';
-import { describeOutput, SAVE_LOOK } from './components/job-card';
+import { SAVE_LOOK } from './components/job-card';
 import { ZoomablePicture } from './components/zoomable-picture';
 import { askToDeleteExport, saveExport } from './delivery';
+import { describeOutput } from './format';
 import { jobs, outputPath, type Job } from './store';
 
 function Video({ uri }: { uri: string }) {
@@ -55,7 +57,8 @@ export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>) {
       </Header>
       <Content job={job} />
       {job && (
-        <View className="w-full max-w-lg self-center px-4 py-3">
+        <View className="w-full max-w-lg self-center gap-3 px-4 py-3">
+          {job.notice && <Banner icon={Info} message={job.notice} />}
           <Button {...SAVE_LOOK} variant="primary" size="bar" onPress={() => attempt(() => saveExport(job))} />
         </View>
       )}

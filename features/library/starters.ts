@@ -11,21 +11,21 @@ import { IMPORT_ACTIONS } from '../files/import-fractals';
 import { openEditor } from './open-editor';
 import { addFractal } from './store';
 
-/** The ways to a new fractal, in the New menu and in the empty library. The first is the main one. */
+/** The ways to a new fractal, in the New menu and in the empty library, which makes most of the first three. */
 export const STARTERS: MenuAction[] = [
   { label: 'Random', caption: 'Leave it all to chance', icon: Dices, run: () => createRandom() },
-  {
-    label: 'Choose a style',
-    caption: 'A random fractal in a form that you pick',
-    icon: Shapes,
-    run: createInChosenStyle,
-  },
   { label: 'Script', caption: 'New from a bundled script, or your own', icon: Code, run: createFromScript },
   {
     label: 'Blank',
     caption: 'Three plain transforms to build on',
     icon: Square,
     run: async () => openEditor((await addFractal(blankFractal())).id),
+  },
+  {
+    label: 'Choose a style',
+    caption: 'A random fractal in a form that you pick',
+    icon: Shapes,
+    run: createInChosenStyle,
   },
   ...IMPORT_ACTIONS,
 ];

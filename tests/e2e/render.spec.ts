@@ -54,9 +54,9 @@ test('acceptance 7: a PNG with a transparent background has corners of alpha 0',
   await test.step('it can be viewed, downloaded again and deleted after a restart', async () => {
     await page.reload();
     await button(page, 'Exports').tap();
-    await expect(button(page, 'View Gasket')).toContainText('PNG · 160 × 120');
+    await expect(button(page, 'Open Gasket')).toContainText('PNG 160 × 120');
     await expectAccessible(page);
-    await button(page, 'View Gasket').tap();
+    await button(page, 'Open Gasket').tap();
     const picture = page.getByRole('img', { name: 'Gasket' });
     await expect.poll(async () => Math.round((await picture.boundingBox()).width)).toBe(390);
     await page.mouse.dblclick(195, 400);

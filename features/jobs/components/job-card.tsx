@@ -9,7 +9,7 @@ import { useTimeAgo } from '@/hooks/use-time-ago';
 import { sharing } from '@/services/sharing';
 import { push } from '../../navigation/routes';
 import { saveExport } from '../delivery';
-import { formatBytes, formatDuration } from '../format';
+import { describeOutput, formatDuration, formatOf } from '../format';
 import { cancelJob } from '../queue';
 import { deleteJob, isUnfinished, jobs, posterPath, useProgress, type Job, type Progress } from '../store';
 
@@ -24,19 +24,12 @@ function statusOf({ state }: Job, progress?: Progress): string {
 /** An unfinished job's bar, time left and Cancel button. */
 export function JobProgress({ job }: { job: Job }) {
   const progress = useProgress((all) => all[job.id]);
-  const queuedAfter = useProgress((all) => Object.keys(all).length - 1);
-  const more = queuedAfter > 0 && job.state === 'running' ? ` · ${queuedAfter} queued` : '';
   return (
     <View className="flex-1 flex-row items-center gap-3">
       <View className="flex-1 gap-1.5">
-        <View className="flex-row items-baseline gap-2">
-          <Text variant="label" className="flex-1" numberOfLines={1}>
-            {job.name}
-          </Text>
-          <Text variant="caption" tone="muted" style={{ fontVariant: ['tabular-nums'] }}>
-            {statusOf(job, progress) + more}
-          </Text>
-        </View>
+        <Text variant="label" numberOfLines={1} style={{ fontVariant: ['tabular-nums'] }}>
+          {statusOf(job, progress)}
+        </Text>
         <ProgressBar label={`Rendering ${job.name}`} value={progress?.share ?? 0} />
       </View>
       {progress && <Button label="Cancel" size="pill" onPress={() => cancelJob(job.id)} />}
@@ -47,8 +40,6 @@ export function JobProgress({ job }: { job: Job }) {
 export const SAVE_LOOK = sharing.hasShareSheet
   ? { icon: Share, label: 'Save or share' }
   : { icon: Download, label: 'Download' };
-
-export const describeOutput = ({ width, height, bytes }: Job): string => `${width} × ${height} · ${formatBytes(bytes)}`;
 
 function Finished({ job }: { job: Job }) {
   const poster = useFileUri(posterPath(job.id));
@@ -66,7 +57,7 @@ function Finished({ job }: { job: Job }) {
             {job.name}
           </Text>
           <Text variant="caption" tone="muted">
-            {job.fileName.split('.')[1].toUpperCase()} · {describeOutput(job)}
+            {formatOf(job)} · {describeOutput(job)}
           </Text>
           <Text variant="caption" tone={job.notice ? 'warning' : 'muted'}>
             {job.notice ?? when}
@@ -103,8 +94,13 @@ export function JobCard({ id }: { id: string }) {
   if (!job || job.state === 'cancelled') return null;
   if (isUnfinished(job)) {
     return (
-      <View className="min-h-16 flex-row items-center rounded-xl bg-tile px-3.5">
-        <JobProgress job={job} />
+      <View className="rounded-xl bg-tile px-3.5 pb-1.5 pt-3">
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {job.name} · {job.width} × {job.height}
+        </Text>
+        <View className="min-h-11 flex-row">
+          <JobProgress job={job} />
+        </View>
       </View>
     );
   }

@@ -28,11 +28,11 @@ export function LibraryCard({ record: { name, updatedAt }, badge, children, acti
         <View className="absolute left-2 top-2">
           <Badge label={badge} />
         </View>
-        <View className="py-2 pl-3 pr-9">
+        <View className="gap-1 px-3 pb-3 pt-2">
           <Text variant="label" className="font-semibold" numberOfLines={1}>
             {name}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone="muted" className="pr-7" numberOfLines={1}>
             {edited}
           </Text>
         </View>
@@ -42,7 +42,7 @@ export function LibraryCard({ record: { name, updatedAt }, badge, children, acti
         title={name}
         tone="muted"
         actions={actions}
-        className="absolute bottom-1 right-0"
+        className="absolute -bottom-0.5 right-0"
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import ImageDown from 'lucide-react-native/icons/image-down';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { View } from 'react-native';
-import { attempt, Button, IconButton } from '@/components';
+import { attempt, Button, IconButton, showNotice } from '@/components';
 import { currentSelection, useSettledFractal } from '@/features/editor/store';
 import { ExportsButton } from '@/features/jobs/components/exports-button';
 import { JobProgress } from '@/features/jobs/components/job-card';
@@ -11,6 +11,10 @@ import { startStill } from '../still-job';
 import { useEstimate } from '../use-estimate';
 
 const start = () => attempt(() => startStill(currentSelection().fractal));
+
+async function queueAnother(): Promise<void> {
+  if (await start()) showNotice('Queued. It starts when the renders ahead of it are done.');
+}
 
 /** The Render button with its estimate, and while this fractal renders, the progress in its place. */
 export function RenderBar() {
@@ -23,7 +27,7 @@ export function RenderBar() {
     return (
       <View className="min-h-12 flex-row items-center gap-1 pl-1">
         <JobProgress job={oldest} />
-        <IconButton icon={ListPlus} label="Queue another render" onPress={start} />
+        <IconButton icon={ListPlus} label="Queue another render" onPress={queueAnother} />
       </View>
     );
   }

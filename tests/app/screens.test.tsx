@@ -1,0 +1,163 @@
+import './support/styles';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Root } from '@/app/root';
+import { ControlProviders, Slider, Text } from '@/components';
+import { formatNumber, parseNumber } from '@/components/fields/number-text';
+import { COLORS } from '@/constants/theme';
+import { EDITOR_TABS } from '@/features/editor/tabs';
+import { jobs, outputPath } from '@/features/jobs/store';
+import { addFractal, fractals } from '@/features/library/store';
+import { blankFractal } from '@/flame/defaults';
+import { inThreeDimensions } from '@/flame/edits';
+import { useThemeSetting } from '@/hooks/use-theme';
+import { files } from '@/services/files';
+
+let complaints;
+beforeEach(() => {
+  jest.useFakeTimers();
+  complaints = [];
+  for (const level of ['error', 'warn', 'log']) {
+    // Work that goes on in the background updates screens outside `act`.
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...said) => /act\(/.test(said[0]) || complaints.push(said.join(' ').slice(0, 400)));
+  }
+});
+afterEach(() => expect(complaints).toEqual([]));
+
+/** Jest lays nothing out, so every view that asks is told that it has a phone's room. */
+async function settle() {
+  for (let round = 0; round < 2; round++) {
+    await act(() => jest.advanceTimersByTimeAsync(250));
+    const layout = { x: 0, y: 0, width: 390, height: 700 };
+    const asking = screen.UNSAFE_root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout);
+    act(() => asking.forEach(({ props }) => props.onLayout({ nativeEvent: { layout }, persist() {} })));
+  }
+}
+
+async function press(label) {
+  fireEvent.press(screen.getByLabelText(label));
+  await settle();
+}
+
+async function launch() {
+  render(<Root />);
+  await settle();
+}
+
+describe('screens', () => {
+  test('a fresh install shows the empty library, and Blank opens a saved fractal in the Editor', async () => {
+    await launch();
+    expect(screen.getByText('Create your first fractal')).toBeOnTheScreen();
+    await press('Blank');
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+    await press('Back');
+    expect(screen.getByLabelText('Open Untitled')).toBeOnTheScreen();
+  });
+
+  test('a tile is renamed through its menu', async () => {
+    const { id } = await addFractal({ ...blankFractal(), name: 'Before' });
+    await launch();
+    await press('Actions for Before');
+    expect(screen.queryByLabelText('Open Before')).toBeNull();
+    fireEvent.press(screen.getByText('Rename'));
+    await settle();
+    fireEvent.changeText(screen.getByLabelText('Name'), 'After');
+    await press('Rename');
+    expect(fractals.get(id).name).toBe('After');
+    expect(screen.getByLabelText('Open After')).toBeOnTheScreen();
+  });
+
+  test('every tab of the Editor mounts', async () => {
+    await addFractal({ ...inThreeDimensions(blankFractal()), name: 'Spatial' });
+    await launch();
+    await press('Open Spatial');
+    for (const { name } of EDITOR_TABS) {
+      fireEvent.press(screen.getByRole('tab', { name }));
+      await settle();
+      expect(screen.getByRole('tab', { name })).toBeSelected();
+    }
+    expect(screen.getByLabelText('Render PNG')).toBeOnTheScreen();
+  });
+
+  test.each(['png', 'mp4'])('an exported %s is listed and opens in the viewer', async (extension) => {
+    const job = {
+      ...{ version: 1, id: extension, name: extension, type: 'still', state: 'done', error: null, notice: null },
+      ...{ sourceId: '', fileName: `a.${extension}`, width: 640, height: 480, bytes: 2000 },
+    };
+    await jobs.save(job);
+    await files.write(outputPath(job), 'content');
+    await launch();
+    await press('Exports');
+    await press(`Open ${extension}`);
+    expect(screen.getByText('640 × 480 · 2 kB')).toBeOnTheScreen();
+    expect(screen.queryByText('This export is gone')).toBeNull();
+  });
+});
+
+describe('controls', () => {
+  test('class names give phones the bundled fonts, a 16-point rem and the chosen theme', async () => {
+    render(
+      <ControlProviders>
+        <Text variant="row">row</Text>
+        <Text variant="code">code</Text>
+      </ControlProviders>,
+    );
+    expect(screen.getByText('row')).toHaveStyle({
+      fontFamily: 'Inter_500Medium',
+      fontSize: 16,
+      color: 'rgba(38, 38, 39, 1)',
+    });
+    await act(async () => useThemeSetting.getState().choose('dark'));
+    expect(screen.getByText('code')).toHaveStyle({
+      fontFamily: 'JetBrainsMono_400Regular',
+      color: 'rgba(245, 245, 245, 1)',
+    });
+  });
+
+  test('a screen reader steps a slider, and a typed number is checked only on commit', () => {
+    const onCommit = jest.fn();
+    render(<Slider whole label="Width" value={100} range={{ min: 16, max: 2016 }} onCommit={onCommit} />);
+    const [track, field] = screen.getAllByLabelText('Width');
+    fireEvent(track, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    for (const text of ['1', '10', '102', '1024']) fireEvent.changeText(field, text);
+    fireEvent(field, 'submitEditing');
+    fireEvent(field, 'blur');
+    expect(onCommit.mock.calls).toEqual([[140], [1024]]);
+  });
+
+  test('numbers are read as people type them', () => {
+    const typed = ['0,5', '-0.5', '−1,25', '– 2', '.5', '5.', '+3', '1e-3', '1,024'];
+    expect(typed.map((text) => parseNumber(text))).toEqual([0.5, -0.5, -1.25, -2, 0.5, 5, 3, 0.001, 1.024]);
+    expect(['8,192', '8.192', '8 192', '1,5'].map((text) => parseNumber(text, true))).toEqual([8192, 8192, 8192, 1.5]);
+    expect(
+      ['', '-', '1,2,3', '0x10', '1e999', 'Infinity', '4px'].filter((text) => parseNumber(text) !== undefined),
+    ).toEqual([]);
+    expect([0.1 + 0.2, -6e-17, 1 / 3, 8192, 1e-9, -123.456789].map(formatNumber)).toEqual([
+      '0.3',
+      '0',
+      '0.3333',
+      '8192',
+      '1e-9',
+      '-123.46',
+    ]);
+  });
+
+  test.each(['light', 'dark'])('text has a contrast of 4.5 in the %s theme', (scheme) => {
+    const luminance = (name) =>
+      [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
+        const channel = parseInt(COLORS[scheme][name].slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
+        return sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4);
+      }, 0.05);
+    const pairs = ['ink', 'muted', 'success', 'warning', 'danger', 'info']
+      .flatMap((text) => ['page', 'tile', 'well', 'raised'].map((ground) => [text, ground]))
+      .concat([
+        ['ink', 'chosen'],
+        ['on-primary', 'primary'],
+        ['on-primary', 'danger'],
+      ]);
+    expect(
+      pairs.filter(([text, ground]) => Math.abs(Math.log(luminance(text) / luminance(ground))) < Math.log(4.5)),
+    ).toEqual([]);
+  });
+});
