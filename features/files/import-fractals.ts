@@ -3,7 +3,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { showSuccess, type MenuAction } from '@/components';
 import type { Content } from '@/engine/protocol';
 import { openEditor } from '@/features/library/open-editor';
-import { addFractals } from '@/features/library/store';
+import { addFractals, fractals } from '@/features/library/store';
 import { checkFileSize } from '@/flame/formats/file-source';
 import { Refusal } from '@/flame/refusal';
 import { clipboard } from '@/services/clipboard';
@@ -48,6 +48,9 @@ async function importContent(failure: string, load: () => Promise<Content>): Pro
     if (!indexes) return;
     const { ids, sections } = await withProgress('Importing', (progress) => addFromPack(pack, indexes, progress));
     if (ids.length === 0 && sections.length === 1) throw new Refusal(sections[0].notes[0].text);
+    if (!(await fractals.flush({ quiet: true }))) {
+      throw new Refusal('The import could not be saved. Free some space before closing the app.');
+    }
     const title = `${counted(ids.length, 'fractal')} imported`;
     if (ids.length === 1) await openEditor(ids[0]);
     if (sections.length > 0) void showReport(title, 'Not everything could be kept as it was.', sections);

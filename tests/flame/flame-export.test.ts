@@ -71,7 +71,7 @@ test('layers become flames for other programs, and come back whole here', () => 
   ]);
   expect(asOthersSeeIt.map(({ camera }) => camera.scale)).toEqual([0.35, 0.7]);
 
-  const retyped = `Look!\n${written.text.replaceAll('\n', '\r\n  ')}${flameText()}`;
+  const retyped = `Look!\n${written.text.replaceAll('\n', '\r\n  ').replace(/<(flame|xform) /g, '<!-- nice -->$&')}${flameText()}`;
   expect(readFractals(retyped, 'File')).toHaveLength(2);
   expect(artOf(imported(retyped).fractal)).toEqual(artOf(fractal));
 });

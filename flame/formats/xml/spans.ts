@@ -4,8 +4,8 @@ export interface FlameSpan {
   xml: string;
   /** False where the closing tag is missing. */
   complete: boolean;
-  /** The comment just before it. */
-  comment: string;
+  /** The comments between it and the flame before. */
+  comments: string[];
 }
 
 export function findFlames(text: string): FlameSpan[] {
@@ -13,14 +13,14 @@ export function findFlames(text: string): FlameSpan[] {
   const tokens = /<!--|<(\/?)(?:jwf-)?flame(?=[\s>]|$)/gi;
   const lastCommentEnd = text.lastIndexOf('-->');
   let start = -1;
-  let comment = '';
+  let comments: string[] = [];
 
   function close(end: number, complete: boolean): void {
     const xml = start < 0 ? '' : text.slice(start, end);
     // Talk about a <flame> tag is not a flame.
     if (/^<\S+\s+\w+\s*=|<xform\s/i.test(xml)) {
-      spans.push({ xml, complete, comment });
-      comment = '';
+      spans.push({ xml, complete, comments });
+      comments = [];
     }
     start = -1;
   }
@@ -29,7 +29,7 @@ export function findFlames(text: string): FlameSpan[] {
     if (token[0] === '<!--') {
       if (lastCommentEnd < tokens.lastIndex) continue;
       const end = text.indexOf('-->', tokens.lastIndex);
-      if (start < 0) comment = text.slice(tokens.lastIndex, end);
+      if (start < 0) comments.push(text.slice(tokens.lastIndex, end));
       tokens.lastIndex = end;
     } else {
       close(token.index, token[1] === '/');
