@@ -6,6 +6,8 @@ export type Flaw = 'blank' | 'point' | 'line' | 'fog' | 'blown out';
 export interface Appraisal {
   /** The brightness, from 0 to 1, that a typical ray of its light comes from. Faint haze hardly moves it. */
   level: number;
+  /** The same for its highlights. */
+  peak: number;
   /** The share of the picture that is clearly lit. */
   coverage: number;
   /** Contrast between neighbouring patches, relative to the light. */
@@ -16,6 +18,8 @@ export interface Appraisal {
   roundness: number;
   /** The share of the light that comes from pixels so far above `level` that a good exposure clips them. */
   glare: number;
+  /** The share of the light that lies along the frame's edges. */
+  overflow: number;
 }
 
 /** Deep colours count as dimmer than pale ones, but never as nothing: they may lie on a light background. */
@@ -64,16 +68,20 @@ function varietyOf(light: Float32Array, pixels: Uint8Array): number {
   return Math.sqrt(variances[0] + variances[1] + variances[2]);
 }
 
+const isAtEdge = (position: number, size: number): boolean => position === 0 || position === size - 1;
+
 export function appraise({ pixels, width, height }: RenderedImage): Appraisal {
   const light = new Float32Array(width * height).map((_, i) => lightAt(pixels, 4 * i));
   const level = lightMean(light, (i) => light[i]);
   return {
     level,
+    peak: lightMean(light, (i) => light[i] ** 6) ** (1 / 6),
     coverage: light.filter((value) => value > level / 4).length / light.length,
     detail: detailOf(light, width),
     variety: varietyOf(light, pixels),
     roundness: roundnessOf(light, width),
     glare: lightMean(light, (i) => Number(light[i] > 1.8 * level)),
+    overflow: lightMean(light, (i) => Number(isAtEdge(i % width, width) || isAtEdge(Math.floor(i / width), height))),
   };
 }
 
@@ -88,5 +96,5 @@ export function flawOf({ level, coverage, detail, roundness, glare }: Appraisal)
 /** Ranks pictures of one kind: fuller, crisper and more colourful is better, each only up to a point. */
 export function appealOf({ coverage, detail, variety, roundness }: Appraisal): number {
   const upTo = (value: number, enough: number): number => Math.min(1, value / enough);
-  return upTo(coverage, 0.36) * upTo(detail, 0.26) * Math.sqrt(upTo(variety, 0.35) * upTo(roundness, 0.7));
+  return upTo(coverage, 0.36) * upTo(detail, 0.26) * Math.sqrt(upTo(variety, 0.3) * upTo(roundness, 0.7));
 }

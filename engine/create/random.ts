@@ -9,11 +9,11 @@ import { runTrial, type Studio, type Trial } from './trial';
 const CANDIDATES_PER_ROUND = 4;
 const ROUNDS = 12;
 /** The appeal that ends the search. It is lowered with each round. */
-const GOOD_APPEAL = 0.7;
+const GOOD_APPEAL = 0.8;
 
 const isSound = (trial: Trial | null): trial is Trial => trial !== null && !trial.flaw && trial.spill === 0;
 
-/** The most appealing of a few sound candidates in the style. */
+/** The first sound candidate with enough appeal. Always taking the best would narrow a style to one look. */
 export async function randomFractal(
   studio: Studio,
   seed: number,
@@ -26,8 +26,8 @@ export async function randomFractal(
       runTrial(studio, proposeFractal(style, seededRandom(seed, round, index))),
     );
     sound.push(...(await Promise.all(trials)).filter(isSound));
-    const [best] = sound.sort((a, b) => appealOf(b.appraisal) - appealOf(a.appraisal));
-    if (best && appealOf(best.appraisal) >= GOOD_APPEAL * (1 - round / 4)) return { fractal: best.fractal, style };
+    const good = sound.find(({ appraisal }) => appealOf(appraisal) >= GOOD_APPEAL * (1 - round / 8));
+    if (good) return { fractal: good.fractal, style };
   }
   throw new Refusal('No good fractal came up this time. Try again.');
 }

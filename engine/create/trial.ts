@@ -8,8 +8,8 @@ import { signatureOf, type Signature } from './selection';
 const FRAMING_POINTS = 8192;
 const TRIAL = { width: 96, height: 96, quality: 12 };
 const GLANCE = { width: 48, height: 48, quality: 16 };
-/** The `level` that a fresh fractal is exposed to. */
-const GOOD_LEVEL = 0.56;
+/** What a fresh fractal is exposed to, as far as both can be met. */
+const GOOD_EXPOSURE = { level: 0.66, peak: 0.76 };
 /** The tone that the frame's mean density gets in a trial: dark enough that little is clipped. */
 const TRIAL_TONE = 0.05;
 
@@ -53,8 +53,11 @@ export async function runTrial(studio: Studio, candidate: Fractal): Promise<Tria
   const render = { ...candidate.render, brightness: dim, gammaThreshold: 0 };
   const image = await glance(studio, { ...candidate, camera, render }, TRIAL);
   const appraisal = appraise(image);
+  const gain = Math.sqrt(
+    (GOOD_EXPOSURE.level * GOOD_EXPOSURE.peak) / Math.max(appraisal.level * appraisal.peak, 0.001),
+  );
   // A pixel's value follows brightness to the power 1/gamma.
-  const brightness = clamp(dim * (GOOD_LEVEL / Math.max(appraisal.level, 0.02)) ** render.gamma, LIMITS.brightness);
+  const brightness = clamp(dim * gain ** render.gamma, LIMITS.brightness);
   const fractal = {
     ...candidate,
     camera,

@@ -8,7 +8,7 @@ import { STYLE_IDS, STYLES, type StyleId } from './styles';
 export { STYLE_IDS, STYLES, type StyleId };
 
 /** Lower than the usual 4, which would lift faint haze nearly to the brightness of the structure. */
-const GAMMA = 2.8;
+const GAMMA = 2.5;
 
 /** For a fresh palette, which has no name to lend. */
 const MOODS = [

@@ -44,13 +44,16 @@ export const pearl = (radius: number, random: Random): Variation[] => [
   newVariation('bubble', radius),
 ];
 
-/** Fills a circle: with a pearl, a glow, or a glass bead that mirrors the whole flame. */
+/** Fills a circle: with a pearl, a rosette, or a glass bead that mirrors the whole flame. */
 export function jewel(radius: number, random: Random, fields: Partial<Transform>): Transform {
   const [affine, variations] = random.pick<[number[], Variation[]]>([
     [scaling(0), pearl(radius, random)],
-    [scaling(0), pearl(radius, random)],
+    [scaling(random.between(2, 4)), [newVariation('hemisphere', radius)]],
     [scaling(random.between(1.5, 3)), [newVariation('pre_blur', 0.15), newVariation('bubble', radius)]],
-    [scaling(1), [newVariation('blur', radius)]],
+    [
+      scaling(0),
+      [newVariation('pre_blur'), newVariation('flower', radius, { petals: 2 * random.whole(2, 5), holes: 0 })],
+    ],
   ]);
   return transform({ colorSpeed: 0.9, rotates: false, affine, ...fields }, ...variations);
 }

@@ -46,7 +46,7 @@ export const apollonian: Style = {
   },
 };
 
-/** Two circle inversions, a quarter turn apart, repeated along a line. */
+/** Two circle inversions, a quarter turn apart, repeated along a line, and wrapped into nested rings. */
 export const sphericalGasket: Style = {
   name: 'Spherical Gasket',
   dimension: '2D',
@@ -59,21 +59,28 @@ export const sphericalGasket: Style = {
       transform({ weight: 0.9, color: random.next(), colorSpeed: 0.5, rotates: false, affine: similarity(1, 0, x, y) });
     const transforms = [
       transform(
-        { weight: 4, color: near, colorSpeed: 0.65, affine: similarity(1, 90, random.between(0.98, 1.1)) },
+        { weight: 4, color: near, colorSpeed: 0.65, affine: similarity(1, 90, random.between(0.99, 1.04)) },
         spherical,
       ),
       transform({ weight: 4, color: far, colorSpeed: 0.3, affine: rotation(90) }, spherical),
       shift(0, step),
       shift(0, -step),
     ];
-    const folds = random.whole(3, 7);
-    const affine = similarity(1, 0, random.pick([0, 0, 0.5, 1]), random.pick([0, 0, 1]));
+    const folds = random.whole(3, 6);
+    const affine = similarity(1, 0, random.pick([0, 0, 0.5]), random.pick([0, 0, 1]));
     const wrapped = final(
       { affine },
       julian(1, folds, random.between(0.35, 0.55) * folds),
       afterwards(newVariation('hemisphere')),
     );
-    return { layers: [{ transforms, finalTransform: wrapped }], camera: { rotate: -90 } };
+    const shrink = random.between(0.5, 0.7);
+    const layers = times(random.whole(1, 3), (level) => ({
+      name: `Ring ${level + 1}`,
+      transforms,
+      finalTransform: { ...wrapped, color: level % 2 ? near : far, colorSpeed: 0.45 },
+      placement: similarity(shrink ** level, (90 * level) / folds),
+    }));
+    return { layers, camera: { rotate: -90 } };
   },
 };
 
@@ -117,7 +124,15 @@ export const hyperbolicTiling: Style = {
       ),
     );
     const affine = similarity(inradius * random.between(0.95, 1.15), random.pick([0, 180 / sides]));
-    const inset = transform({ weight: 0.5, color: near, colorSpeed: 0.6, affine });
+    const starred = newVariation('blob', 1, {
+      low: random.between(0.3, 0.7),
+      high: 1.3,
+      waves: sides * random.whole(1, 2),
+    });
+    const inset = transform(
+      { weight: random.between(0.5, 1), color: near, colorSpeed: 0.6, affine },
+      random.pick([newVariation('linear'), starred]),
+    );
     const centre = jewel(inradius * random.between(0.3, 0.6), random, { weight: 0.1, color: near });
     const offCentre = final({}, discShift(random.between(0.2, 0.5), 0));
     const finalTransform = random.chance(0.35) ? offCentre : null;

@@ -2,7 +2,7 @@ import { apollonian, hyperbolicTiling, sphericalGasket, splitsElliptic } from '.
 import { discAndBubble, grandJulian, juliaSet } from './julians';
 import { layered } from './layered';
 import { cluster, spire } from './spatial';
-import { blossom, fern, spiral } from './spirals';
+import { blossom, fern, spiral, vortex } from './spirals';
 import { gnarl, mandala, snowflake, wings } from './symmetric';
 import { tiling } from './tilings';
 
@@ -10,6 +10,7 @@ export const STYLES = {
   grandJulian,
   spiral,
   blossom,
+  vortex,
   mandala,
   splitsElliptic,
   sphericalGasket,

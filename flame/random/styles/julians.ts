@@ -1,6 +1,6 @@
 import { newVariation } from '../../defaults';
 import type { Random } from '../../seeded-random';
-import { colorEnds, final, globe, jewel, julian, pearl, polar, similarity, times, transform } from '../parts';
+import { colorEnds, final, globe, jewel, julian, polar, similarity, times, transform } from '../parts';
 import type { Style } from '../style';
 
 /** One root turns the plane inside out again and again; higher roots squeeze the whole into rings around a core. */
@@ -10,7 +10,7 @@ export const grandJulian: Style = {
   nouns: ['Medallion', 'Crown', 'Brooch', 'Sigil', 'Halo', 'Regalia'],
   design(random) {
     const [near, far] = colorEnds(random);
-    const power = random.pick([2, 2, 3, 3, 4, 5, 6]);
+    const power = random.pick([2, 3, 3, 4, 4, 5, 6]);
     const core = random.between(0.25, 0.4);
     const rings = times(random.whole(2, 3), (index) => {
       const affine = similarity(1, random.between(0, 360), random.between(0.2, 0.55));
@@ -45,20 +45,24 @@ export const juliaSet: Style = {
     const [x, y] = besideMainBulb(power, random);
     const root = transform(
       {
-        weight: random.between(6, 14),
+        weight: random.between(3, 6),
         color: far,
-        colorSpeed: random.between(0.08, 0.2),
+        colorSpeed: random.between(0.15, 0.3),
         affine: similarity(1, 0, -x, -y),
       },
       julian(1, power),
     );
-    const radius = random.between(0.16, 0.26) + 0.06 * power;
-    const inset = transform({ weight: 0.5, color: 0.5, affine: similarity(2.5) }, newVariation('bubble', radius));
-    const transforms = [
-      root,
-      inset,
-      transform({ weight: 0.25, color: near, colorSpeed: 1 }, ...pearl(radius * random.pick([0.5, 1]), random)),
-    ];
+    const radius = random.between(0.16, 0.24) + 0.045 * power;
+    const inset = transform(
+      {
+        weight: 0.9,
+        color: near,
+        colorSpeed: 0.7,
+        affine: similarity(random.between(0.9, 1.6), random.between(0, 360)),
+      },
+      newVariation('hemisphere', radius * 1.3),
+    );
+    const transforms = [root, inset, jewel(radius * random.between(0.4, 0.8), random, { weight: 0.35, color: near })];
     return { layers: [{ transforms }], camera: { rotate: random.between(0, 360) } };
   },
 };

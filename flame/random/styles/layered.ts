@@ -4,7 +4,6 @@ import type { Random } from '../../seeded-random';
 import { similarity, wreath } from '../parts';
 import type { Style } from '../style';
 import { apollonian, hyperbolicTiling } from './circles';
-import { grandJulian } from './julians';
 import { blossom, spiral } from './spirals';
 import { snowflake } from './symmetric';
 
@@ -21,7 +20,7 @@ export const layered: Style = {
     const finalTransform = wreath(copies, similarity(size, random.between(0, 360)));
     const outer = { ...layerOf([spiral, spiral, blossom, snowflake], random), name: 'Wreath', finalTransform };
     const placement = scaling(Math.exp(-size / copies) * random.between(0.95, 1.1));
-    const centre = layerOf([apollonian, hyperbolicTiling, grandJulian], random);
+    const centre = layerOf([apollonian, hyperbolicTiling, snowflake], random);
     return { layers: [outer, { ...centre, name: 'Centre', blend: 'screen', placement }], camera: { rotate: -90 } };
   },
 };

@@ -1,12 +1,24 @@
 import { newVariation } from '../../defaults';
 import { multiply, rotation, scaling } from '../../matrix';
 import type { Transform } from '../../schema';
-import { afterwards, colorEnds, eitherSign, GOLDEN_ANGLE, jewel, pearl, similarity, transform } from '../parts';
+import {
+  afterwards,
+  colorEnds,
+  eitherSign,
+  GOLDEN_ANGLE,
+  jewel,
+  pearl,
+  product,
+  times,
+  similarity,
+  transform,
+  wreath,
+} from '../parts';
 import type { Style } from '../style';
 
 /** Repeats everything, a little smaller and turned. Its weight keeps the copies bright, and colour drifts inwards. */
 export function whirl(shrink: number, degrees: number, color: number): Transform {
-  const kept = shrink ** 1.5;
+  const kept = shrink ** 1.2;
   return transform({
     weight: kept / (1 - kept),
     color,
@@ -18,7 +30,7 @@ export function whirl(shrink: number, degrees: number, color: number): Transform
 export const spiral: Style = {
   name: 'Spiral',
   dimension: '2D',
-  nouns: ['Nautilus', 'Whirl', 'Tendril', 'Vortex', 'Coil', 'Galaxy'],
+  nouns: ['Nautilus', 'Whirl', 'Tendril', 'Coil', 'Ammonite'],
   design(random) {
     const [near, far] = colorEnds(random);
     const arms = random.pick([1, 1, 2, 2, 3, 4, 5]);
@@ -49,6 +61,31 @@ export const spiral: Style = {
     });
     const transforms = [whirl(shrink, eitherSign(random) * (360 / arms + lag), far), copy, bead];
     return { layers: [{ transforms }], camera: { rotate: random.between(0, 360) } };
+  },
+};
+
+/** A fast whirl smears thin, bent copies of itself into veils of light. */
+export const vortex: Style = {
+  name: 'Vortex',
+  dimension: '2D',
+  nouns: ['Vortex', 'Galaxy', 'Maelstrom', 'Veil', 'Cyclone'],
+  design(random) {
+    const [near, far] = colorEnds(random);
+    const arms = random.whole(1, 4);
+    const turn = eitherSign(random) * (360 / arms + random.between(8, 30));
+    const veils = times(2, (index) => {
+      const affine = product(
+        similarity(1, random.between(0, 360), random.between(0.3, 0.9)),
+        scaling(random.between(0.6, 1.1), random.between(0.03, 0.2)),
+      );
+      const bend = newVariation(random.pick(['swirl', 'swirl', 'horseshoe', 'disc', 'heart', 'polar', 'eyefish']));
+      return transform(
+        { weight: 0.5, color: index === 0 ? near : 0.5, colorSpeed: 0.85, affine },
+        bend,
+        afterwards(newVariation('hemisphere', 1.5)),
+      );
+    });
+    return { layers: [{ transforms: [whirl(random.between(0.92, 0.965), turn, far), ...veils] }] };
   },
 };
 
@@ -88,7 +125,7 @@ export const blossom: Style = {
   },
 };
 
-/** A stem that repeats itself, with a frond on each side. */
+/** A stem that repeats itself, with a frond on each side; alone, or repeated round a circle. */
 export const fern: Style = {
   name: 'Fern',
   dimension: '2D',
@@ -114,6 +151,9 @@ export const fern: Style = {
       { weight: 0.05, color: near, colorSpeed: 1, rotates: false, post: [0.004, 0, 0, 0, rise / 2, -rise / 2] },
       ...pearl(1, random),
     );
-    return { layers: [{ transforms: [stem, ...fronds, stalk] }], camera: { rotate: -bend * 3 } };
+    const copies = random.whole(3, 9);
+    const circling = wreath(copies, similarity(random.between(6, 9), 90 + side * random.between(-40, 30)));
+    const finalTransform = random.chance(0.65) ? circling : null;
+    return { layers: [{ transforms: [stem, ...fronds, stalk], finalTransform }], camera: { rotate: -bend * 3 } };
   },
 };

@@ -94,7 +94,7 @@ export const snowflake: Style = {
     );
     const shrink = random.between(0.5, 0.72);
     const centre = transform({
-      weight: 1.8 * shrink ** 2,
+      weight: 2.4 * shrink ** 2,
       color: near,
       colorSpeed: 0.45,
       affine: similarity(shrink, random.pick([0, 180 / count, random.between(0, 360)])),

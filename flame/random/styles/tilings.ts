@@ -28,9 +28,9 @@ export const tiling: Style = {
     const area = 1 / Math.hypot(...base) ** 2;
     const degrees = (-Math.atan2(base[1], base[0]) * 180) / Math.PI;
     const copies = rings.flatMap((points, index) => {
-      const shrink = random.between(0.9, 1) * Math.sqrt(area);
+      const shrink = random.between(0.84, 0.96) * Math.sqrt(area);
       const fields = {
-        weight: area * random.between(0.7, 1.3),
+        weight: area * random.between(0.5, 1.5),
         color: index === rings.length - 1 ? far : random.next(),
         colorSpeed: 0.45,
       };
