@@ -1,64 +1,108 @@
 export const TWEAKING_SCRIPTS = {
-  'Fresh colours': `// A new palette for the fractal, and for
-// each layer that has one of its own.
-const name = random.pick(palettes.names);
+  'Fresh colours': `// A new palette for the fractal, and
+// for each layer that has one of its
+// own.
+const name = random.pick(
+  palettes.names,
+);
 fractal.palette = name;
 print('Palette:', name);
 
 for (const each of fractal.layers) {
-  if (each.palette) each.palette = palettes.shiftHue(name, random.between(-40, 40));
+  if (each.palette)
+    each.palette = palettes.shiftHue(
+      name,
+      random.between(-40, 40),
+    );
 }
 `,
 
-  Kaleidoscope: `// "layer" is the one selected in the Editor.
-// A final juliascope mirrors it into wedges.
+  Kaleidoscope: `// "layer" is the one selected in the
+// Editor. A final juliascope mirrors
+// it into wedges.
 const wedges = 2 * random.whole(2, 5);
 
 layer
   .setFinal({ variations: {} })
-  .setVariation('juliascope', 1, { power: wedges, dist: wedges * 0.6 })
+  .setVariation('juliascope', 1, {
+    power: wedges,
+    dist: wedges * 0.6,
+  })
   .rotate(random.between(0, 360));
 
 print(wedges, 'wedges');
 fractal.autoFrame();
 `,
 
-  'Glass marble': `// Wraps every layer round a ball, in place
-// of any final transform that it had.
-const { centerX, centerY, scale } = fractal.camera;
-const zoom = scale * random.between(4, 7);
+  'Glass marble': `// Shows every layer through a fisheye
+// lens, added at the end of its final
+// transform.
+const { centerX, centerY, scale } =
+  fractal.camera;
+const zoom =
+  scale * random.between(3, 5);
 
 for (const each of fractal.layers) {
   if (each.isSubFlame) continue;
-  each
-    .setFinal({ variations: { hemisphere: 1 } })
-    .scale(zoom)
-    .move(-centerX * zoom, -centerY * zoom);
+  const final =
+    each.final ??
+    each
+      .setFinal()
+      .scale(zoom)
+      .move(
+        -centerX * zoom,
+        -centerY * zoom,
+      );
+  final.setVariation(
+    'fisheye',
+    random.between(0.8, 1.2),
+    {},
+    'post',
+  );
 }
 
 fractal.autoFrame();
 `,
 
-  Echoes: `// Smaller, turned copies of the layer, each
-// a little further round the colour wheel.
+  Echoes: `// Smaller, turned copies of the
+// layer, each a little further round
+// the colour wheel.
 const turn = random.between(15, 60);
 let echo = layer;
 
 for (let i = 1; i <= 3; i++) {
-  echo = echo.duplicate().scale(0.62).rotate(turn);
+  echo = echo
+    .duplicate()
+    .scale(0.62)
+    .rotate(turn);
   echo.name = \`Echo \${i}\`;
-  echo.palette = palettes.shiftHue(echo.palette ?? fractal.palette, 30);
+  echo.palette = palettes.shiftHue(
+    echo.palette ?? fractal.palette,
+    30,
+  );
 }
 `,
 
-  'Add a twist': `// Gives each transform a touch of the same
-// variation. Heavy transforms repeat most
-// often, so they get the least.
-const name = random.pick(['swirl', 'sinusoidal', 'bubble', 'eyefish', 'horseshoe']);
-const total = layer.transforms.reduce((sum, t) => sum + t.weight, 0);
+  'Add a twist': `// Gives each transform a touch of the
+// same variation. Heavy transforms
+// repeat most often, so they get the
+// least.
+const name = random.pick([
+  'swirl',
+  'sinusoidal',
+  'bubble',
+  'eyefish',
+  'horseshoe',
+]);
+const total = layer.transforms.reduce(
+  (sum, t) => sum + t.weight,
+  0,
+);
 
 for (const t of layer.transforms) {
-  const amount = random.between(0.05, 0.2) * (1.05 - t.weight / total);
+  const amount =
+    random.between(0.05, 0.2) *
+    (1.05 - t.weight / total);
   t.setVariation(name, amount);
 }
 
@@ -66,25 +110,32 @@ print('Added', name);
 fractal.autoFrame();
 `,
 
-  'Shake it up': `// A small super variant of every layer.
-// Raise the strength, up to 1, for more.
+  'Shake it up': `// A small super variant of every
+// layer. Raise the strength, up to 1,
+// for more.
 const strength = 0.2;
 
 for (const each of fractal.layers) {
-  if (!each.isSubFlame) each.mutate(strength);
+  if (!each.isSubFlame)
+    each.mutate(strength);
 }
 
 fractal.autoFrame();
 `,
 
-  'Tangle the paths': `// Xaos sets how likely each transform is to
-// follow another. The shape stays, but its
-// light and colour move.
+  'Tangle the paths': `// Xaos sets how likely each transform
+// is to follow another. The shape
+// stays, but its light and colour
+// move.
 for (const from of layer.transforms) {
-  // A hidden one leads to its linked partner.
+  // A hidden one leads to its linked
+  // partner.
   if (from.opacity === 0) continue;
   for (const to of layer.transforms) {
-    from.setXaos(to, random.pick([0.3, 1, 1, 3]));
+    from.setXaos(
+      to,
+      random.pick([0.3, 1, 1, 3]),
+    );
   }
 }
 `,

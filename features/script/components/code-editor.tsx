@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Input, Text } from '@/components';
 import { FONTS } from '@/constants/theme';
@@ -30,13 +30,15 @@ const Line = memo(function Line({ number, text, faulty }: { number?: number; tex
 });
 
 interface CodeEditorProps {
-  source: string;
+  /** From then on it keeps the text itself: a value that came back late through the sheet would undo fast typing. */
+  initialSource: string;
   faultyLine?: number;
   onChange(source: string): void;
 }
 
 /** As high as its text: put it in something that scrolls. */
-export function CodeEditor({ source, faultyLine, onChange }: CodeEditorProps) {
+export function CodeEditor({ initialSource, faultyLine, onChange }: CodeEditorProps) {
+  const [source, setSource] = useState(initialSource);
   const lines = source.split('\n');
   return (
     <View className="min-h-60 pb-10">
@@ -49,7 +51,10 @@ export function CodeEditor({ source, faultyLine, onChange }: CodeEditorProps) {
       <Input
         label="Code"
         value={source}
-        onChangeText={onChange}
+        onChangeText={(typed) => {
+          setSource(typed);
+          onChange(typed);
+        }}
         multiline
         scrollEnabled={false}
         textAlignVertical="top"

@@ -27,7 +27,7 @@ export function ScriptConsole({ onOpen }: { onOpen(fractal: Fractal): void }) {
   const success = hasSucceeded(run.outcome) ? run.outcome : undefined;
 
   return (
-    <View role="group" aria-label="Console" className="mx-4 my-2 rounded-xl bg-tile pl-3.5 pr-1">
+    <View role="group" aria-label="Console" className="border-t border-line bg-tile pl-5 pr-2">
       {run.output.length > 0 && (
         <ScrollView
           ref={output}

@@ -15,13 +15,13 @@ function useShownScript(first: Script) {
   // Two keys can come before the next render, and must not make two copies.
   const latestId = useRef(id);
   const show = (script: Script): void => setId((latestId.current = script.id));
-  const type = (source: string): void =>
-    void attempt(() => show(editSource(findScript(latestId.current) ?? first, source)));
-  return { script: useScript(id), show, type };
+  const latest = (): Script => findScript(latestId.current) ?? first;
+  const type = (source: string): void => void attempt(() => show(editSource(latest(), source)));
+  return { script: useScript(id), latest, show, type };
 }
 
 function ScriptSheet({ first, open, answer }: { first: Script; open: boolean; answer(toOpen?: Fractal): void }) {
-  const { script, show, type } = useShownScript(first);
+  const { script, latest, show, type } = useShownScript(first);
   const status = scripts.useSaveStatus(script?.id ?? '');
   const { run } = useRun();
   const isDeleted = script === undefined;
@@ -34,7 +34,7 @@ function ScriptSheet({ first, open, answer }: { first: Script; open: boolean; an
     run?.script.source === script.source && run.outcome && 'line' in run.outcome ? run.outcome.line : undefined;
   const start = (): void => {
     Keyboard.dismiss();
-    void runScript(script);
+    void runScript(latest());
   };
 
   return (
@@ -58,7 +58,7 @@ function ScriptSheet({ first, open, answer }: { first: Script; open: boolean; an
         {!script.bundled && <SavePill status={status} onRetry={scripts.flush} />}
       </View>
       <ScrollArea className="px-0 pt-2">
-        <CodeEditor source={script.source} faultyLine={faultyLine} onChange={type} />
+        <CodeEditor initialSource={script.source} faultyLine={faultyLine} onChange={type} />
       </ScrollArea>
       <ScriptConsole onOpen={answer} />
     </Sheet>
