@@ -2,10 +2,13 @@ import { proposeChild, type Child } from '@/flame/breeding';
 import { Refusal } from '@/flame/refusal';
 import { seededRandom } from '@/flame/seeded-random';
 import { CHILD_COUNT, type BreedRequest } from '../protocol';
+import { appealOf } from './appraisal';
 import { selectDistinct, type Signature } from './selection';
 import { runTrial, type Studio } from './trial';
 
-const ROUNDS = 8;
+const ROUNDS = 7;
+/** The last holds for all later rounds. */
+const APPEAL_BY_ROUND = [0.55, 0.4, 0.3];
 
 export async function findChildren(studio: Studio, { parents, mode, seed }: BreedRequest): Promise<Child[]> {
   const propose = (index: number): Child => proposeChild(parents, mode, index, seededRandom(seed, index));
@@ -25,11 +28,12 @@ export async function findChildren(studio: Studio, { parents, mode, seed }: Bree
     count: CHILD_COUNT - promised.length,
     rounds: ROUNDS,
     known,
-    async enter(index) {
+    async enter(index, round) {
       const child = propose(index + promised.length);
       const trial = await runTrial(studio, child.fractal);
       if (!trial || trial.flaw === 'blank') return null;
-      return { item: { ...child, fractal: trial.fractal }, signature: trial.signature, isSound: !trial.flaw };
+      const isSound = !trial.flaw && appealOf(trial.appraisal) >= APPEAL_BY_ROUND[Math.min(round, 2)];
+      return { item: { ...child, fractal: trial.fractal }, signature: trial.signature, isSound };
     },
   });
   if (promised.length + found.length === 0)

@@ -1,21 +1,19 @@
 import type { RenderedImage } from '../renderer';
 
-/** A picture's colours, pooled into blocks so that sampling noise is not taken for a difference. */
+/** A picture's shape without its colours, pooled into blocks so that sampling noise is not taken for a difference. */
 export type Signature = Float32Array;
 
 const BLOCKS = 16;
 /** The `difference` from which two tiles are told apart at a glance. */
-const CLEARLY_DIFFERENT = 0.16;
+const CLEARLY_DIFFERENT = 0.2;
 
 export function signatureOf({ pixels, width, height }: RenderedImage): Signature {
-  const signature = new Float32Array(3 * BLOCKS * BLOCKS);
+  const signature = new Float32Array(BLOCKS * BLOCKS);
   for (let index = 0; index < width * height; index++) {
     const block =
       BLOCKS * Math.floor((BLOCKS * Math.floor(index / width)) / height) +
       Math.floor((BLOCKS * (index % width)) / width);
-    for (let channel = 0; channel < 3; channel++) {
-      signature[3 * block + channel] += pixels[4 * index + channel] * pixels[4 * index + 3];
-    }
+    signature[block] += pixels[4 * index + 3];
   }
   return signature;
 }
@@ -62,7 +60,7 @@ export async function selectDistinct<Item>({ count, rounds, known, enter }: Sear
   }
   while (chosen.length < count && passedOver.length > 0) {
     const merits = passedOver.map(
-      (entrant) => Math.min(novelty(entrant), CLEARLY_DIFFERENT) * (entrant.isSound ? 2 : 1),
+      (entrant) => Math.min(novelty(entrant), CLEARLY_DIFFERENT) * (entrant.isSound ? 3 : 1),
     );
     chosen.push(...passedOver.splice(merits.indexOf(Math.max(...merits)), 1));
   }

@@ -4,13 +4,20 @@ import { Refusal } from '@/flame/refusal';
 import type { Layer } from '@/flame/schema';
 import { seededRandom } from '@/flame/seeded-random';
 import { VARIANT_COUNT, type VariantsRequest } from '../protocol';
-import { appraise } from './appraisal';
+import { appraise, type Appraisal } from './appraisal';
 import { selectDistinct, signatureOf } from './selection';
 import { glance, type Studio } from './trial';
 
 const ROUNDS = 5;
-/** A variant that lights less than this share of what its original does has mostly collapsed or left the frame. */
-const LEAST_KEPT = 0.45;
+/** One variation hardly shows a change that would wreck another, so each round tries a wide range. */
+const BOLDNESS = [0.6, 0.25, 1.2, 0.1, 0.9];
+
+/** Whether a variant has neither collapsed, dimmed, flared, blurred nor burst the frame, compared with its original. */
+const holdsUp = (variant: Appraisal, original: Appraisal): boolean =>
+  variant.coverage >= 0.45 * original.coverage &&
+  Math.abs(variant.level / original.level - 1) <= 0.3 &&
+  variant.detail >= Math.min(0.14, 0.65 * original.detail) &&
+  variant.overflow <= original.overflow + 0.025;
 
 /** Layers to take the place of the selected one. Each is judged alone, through the fractal's own camera and tone. */
 export async function findVariants(studio: Studio, request: VariantsRequest): Promise<Layer[]> {
@@ -20,7 +27,7 @@ export async function findVariants(studio: Studio, request: VariantsRequest): Pr
     throw new Refusal('This layer is hidden. Show it to see its variants.');
   const look = (layer: Layer) => glance(studio, { ...fractal, layers: [{ ...layer, opacity: 1 }] });
   const before = await look(original);
-  const { coverage, detail } = appraise(before);
+  const was = appraise(before);
 
   const variants = await selectDistinct({
     count: VARIANT_COUNT,
@@ -28,12 +35,16 @@ export async function findVariants(studio: Studio, request: VariantsRequest): Pr
     rounds: 'strength' in mutation && mutation.strength === 0 ? 1 : ROUNDS,
     known: [signatureOf(before)],
     async enter(index, round) {
-      const layer = mutateLayer(original, mutation, seededRandom(seed, index), 0.7 * 1.5 ** round);
+      const layer = mutateLayer(
+        original,
+        mutation,
+        seededRandom(seed, index),
+        BOLDNESS[index % BOLDNESS.length] * 1.25 ** round,
+      );
       const image = await look(layer);
       const after = appraise(image);
-      if (image.emptiness || after.level < 0.05 || after.coverage < Math.min(0.01, coverage / 2)) return null;
-      const isSound = after.coverage >= LEAST_KEPT * coverage && after.detail >= Math.min(0.1, LEAST_KEPT * detail);
-      return { item: layer, signature: signatureOf(image), isSound };
+      if (image.emptiness || after.level < 0.05 || after.coverage < Math.min(0.01, was.coverage / 2)) return null;
+      return { item: layer, signature: signatureOf(image), isSound: holdsUp(after, was) };
     },
   });
   if (variants.length === 0)

@@ -25,10 +25,11 @@ function Variants() {
   const layer = useSelectedLayer();
   const [kind, setKind] = useState<(typeof KINDS)[number]['value']>('one');
   const [picked, setPicked] = useState<string>();
-  const [strength, setStrength] = useState(0.35);
+  const [strength, setStrength] = useState(0.5);
   const [height, setHeight] = useState(0);
   const used = variationsUsed(layer);
-  const variation = picked ?? used[0] ?? 'linear';
+  // Changing the amount of these two does the least to a picture.
+  const variation = picked ?? used.find((name) => name !== 'linear' && name !== 'pre_blur') ?? 'linear';
   const { variants, adopted, adopt, more } = useVariants(kind === 'super' ? { strength } : { variation });
   const names = used.includes(variation) ? used : [variation, ...used];
 

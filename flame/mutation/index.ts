@@ -2,7 +2,7 @@ import { newVariation } from '../defaults';
 import { allTransforms, rotateMatrix, scaleMatrix, translateMatrix } from '../edits';
 import { Refusal } from '../refusal';
 import { clamp, LIMITS, type Layer, type Transform, type Variation } from '../schema';
-import type { Random } from '../seeded-random';
+import { seededRandom, type Random } from '../seeded-random';
 import { variationNamed, type Parameter } from '../variations';
 
 /** Variants change one variation. Super variants change every variation and matrix, by a strength from 0 to 1. */
@@ -90,12 +90,14 @@ function introduceVariation(layer: Layer, name: string, boldness: number, random
 
 function mutateOneVariation(layer: Layer, name: string, boldness: number, random: Random): Layer {
   if (!variationsUsed(layer).includes(name)) return introduceVariation(layer, name, boldness, random);
-  return mapTransforms(layer, (transform) => ({
-    ...transform,
-    variations: transform.variations.map((variation) =>
-      variation.name === name ? mutateVariation(variation, boldness * restraint(transform, layer), random) : variation,
-    ),
-  }));
+  // Mostly all its uses change alike, which keeps a symmetric flame symmetric.
+  const sharedSeed = random.chance(0.7) ? random.seed() : undefined;
+  return mapTransforms(layer, (transform) => {
+    const own = sharedSeed === undefined ? random : seededRandom(sharedSeed);
+    const mutated = (variation: Variation): Variation =>
+      variation.name === name ? mutateVariation(variation, boldness * restraint(transform, layer), own) : variation;
+    return { ...transform, variations: transform.variations.map(mutated) };
+  });
 }
 
 export function variationsUsed(layer: Layer): string[] {
