@@ -16,7 +16,7 @@ interface StageProps {
 function Overlay({ animation, player }: StageProps) {
   const error = usePlayerState(player, (state) => state.error);
   const isEmpty = usePlayerState(player, ({ picture }) => !picture);
-  const sharpened = usePlayerState(player, ({ sharp }) => 5 * Math.floor(20 * sharp));
+  const sharpened = usePlayerState(player, ({ rough, sharp }) => 5 * Math.floor(4 * rough + 16 * sharp));
   const stage = useExportStage((stages) => stages[animation.id]) ?? 'Starting the export';
   const news = animation.status === 'rendering' ? stage : sharpened < 100 && `Sharpening ${sharpened}%`;
   if (error) {
