@@ -1,9 +1,8 @@
-import { OverlayProvider } from '@gluestack-ui/core/overlay/aria';
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { UnderOverlays } from './overlays/overlay';
+import { PortalHost } from './overlays/portal';
 import { PromptHost } from './overlays/prompt-host';
 import { Toasts } from './overlays/toasts';
 import { ThemeRoot } from './theme-root';
@@ -15,10 +14,10 @@ export function ControlProviders({ children }: PropsWithChildren) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeRoot>
-            <OverlayProvider>
-              <UnderOverlays>{children}</UnderOverlays>
+            <PortalHost>
+              {children}
               <PromptHost />
-            </OverlayProvider>
+            </PortalHost>
             <Toasts />
           </ThemeRoot>
         </KeyboardProvider>

@@ -17,7 +17,7 @@ export function Input({ label, value, onChangeText, style, ...props }: InputProp
   const inSheet = useBottomSheetInternal(true) !== null && Platform.OS !== 'web';
   const Field = (inSheet ? BottomSheetTextInput : TextInput) as ComponentType<Omit<InputProps, 'label'>>;
 
-  // In an overlay, `value` comes back a render late, which would throw the caret to the end.
+  // In an overlay, `value` comes back one commit later, and meanwhile the caret would be thrown to the end.
   const [text, setText] = useState({ given: value, shown: value });
   if (text.given !== value) setText({ given: value, shown: value });
 

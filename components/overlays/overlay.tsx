@@ -1,27 +1,10 @@
-import { OverlayContainer } from '@gluestack-ui/core/overlay/aria';
 import { FocusScope } from '@gluestack-ui/utils/aria';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { create } from 'zustand';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { MOTION } from '@/constants/theme';
 import { useDismissKey } from '@/hooks/use-dismiss-key';
 import { MotionView } from '../motion-view';
-
-const useOpenCount = create(() => 0);
-
-/** Holds what overlays cover, and hides it from a phone's screen reader meanwhile. A browser has `aria-modal`. */
-export function UnderOverlays({ children }: PropsWithChildren) {
-  const covered = useOpenCount() > 0;
-  return (
-    <View
-      className="flex-1"
-      accessibilityElementsHidden={covered}
-      importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
-    >
-      {children}
-    </View>
-  );
-}
+import { Portal } from './portal';
 
 interface OverlayProps {
   label: string;
@@ -38,13 +21,8 @@ interface OverlayProps {
  */
 export function Overlay({ label, onDismiss, leaving, children }: OverlayProps) {
   useDismissKey(onDismiss);
-  useEffect(() => {
-    if (leaving) return;
-    useOpenCount.setState((count) => count + 1);
-    return () => useOpenCount.setState((count) => count - 1);
-  }, [leaving]);
   return (
-    <OverlayContainer>
+    <Portal leaving={leaving}>
       <FocusScope contain restoreFocus autoFocus>
         <View role="dialog" aria-modal aria-label={label} className="flex-1" onAccessibilityEscape={onDismiss}>
           <MotionView
@@ -63,6 +41,6 @@ export function Overlay({ label, onDismiss, leaving, children }: OverlayProps) {
           {children}
         </View>
       </FocusScope>
-    </OverlayContainer>
+    </Portal>
   );
 }

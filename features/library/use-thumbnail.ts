@@ -20,6 +20,9 @@ async function draw(id: string, path: string, signal: AbortSignal): Promise<stri
   const fractal = fractals.get(id);
   if (signal.aborted || !fractal) return undefined;
   if (referencedIds(fractal).length > 0) await fractals.load();
+  // Another tile of the same fractal may have been ahead in the lane.
+  const drawn = await files.uri(path);
+  if (drawn) return drawn;
   await files.remove(thumbnailFolder(id));
   return savePicture(path, withSubFlames(fractal), SIZE, signal);
 }

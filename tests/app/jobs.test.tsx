@@ -1,3 +1,4 @@
+import './support/quiet-console';
 import { setAppState } from './support/app-state';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';

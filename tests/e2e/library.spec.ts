@@ -66,7 +66,7 @@ test.describe('in the dark theme', () => {
     await chooseFromMenu(page, 'Actions for Ember coil', 'Duplicate');
     await rename(page, 'Ember coil copy', '  ');
     await expect(page.getByText('Type a name.')).toBeVisible();
-    await page.getByRole('textbox', { name: 'Name' }).fill(' <b>Frost</b> ');
+    await page.getByRole('textbox', { name: 'Name' }).pressSequentially('<b>Frost</b> ');
     await page.keyboard.press('Enter');
     await expect.poll(() => savedNames(page)).toEqual(['<b>Frost</b>', 'Ember coil', 'Wreath']);
 
