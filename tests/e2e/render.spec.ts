@@ -123,7 +123,8 @@ test('a render goes on after leaving the Editor, is cancelled cleanly, and fails
   await page.reload();
   await button(page, 'Exports').tap();
   await expect(page.getByText('Failed. The app was closed before this finished.')).toBeVisible();
-  expect([await states(page), await storedFiles(page)]).toEqual([['failed'], []]);
+  await expect.poll(() => states(page)).toEqual(['failed']);
+  expect(await storedFiles(page)).toEqual([]);
 });
 
 test('a render whose engine dies starts again and finishes', async ({ page }) => {
