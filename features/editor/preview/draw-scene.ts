@@ -11,6 +11,7 @@ import {
   type SkPaint,
   type SkPicture,
 } from '@shopify/react-native-skia';
+import type { Size } from '@/flame/camera';
 import type { Matrix } from '@/flame/matrix';
 import type { Glyph, Mark, Scene, SceneLayer } from './scene';
 import type { Point, Rect } from './stage';
@@ -19,7 +20,7 @@ import { chain, project } from './view-matrix';
 // These run on the UI thread. The preview shows art, so its inks are the same in both themes.
 const INK = '#000000';
 const PAPER = '#ffffff';
-const CHECKS = { light: '#3a3a3a', dark: '#262626', size: 12 };
+const CHECK_SIZE = 12;
 const OUTSIDE_FRAME = { color: '#161616', alpha: 0.62 };
 const HANDLE_RADIUS = 10;
 
@@ -57,6 +58,7 @@ function drawSvgPath(canvas: SkCanvas, svg: string, paint: SkPaint): void {
 
 function drawLayers(canvas: SkCanvas, paint: SkPaint, layers: SceneLayer[], view: Matrix): void {
   'worklet';
+  paint.setAntiAlias(false);
   for (const { image, pixelsToPlane, opacity, blend } of layers) {
     canvas.save();
     canvas.concat([...chain(view, pixelsToPlane), 0, 0, 1]);
@@ -66,35 +68,31 @@ function drawLayers(canvas: SkCanvas, paint: SkPaint, layers: SceneLayer[], view
   }
 }
 
-/** Goes under the blended layers, as in an export. */
-function drawBackground(canvas: SkCanvas, paint: SkPaint, background: string, frame: Rect): void {
+/** Shows through wherever an export would be transparent. */
+function drawChecks(canvas: SkCanvas, paint: SkPaint, frame: Rect): void {
   'worklet';
+  const dashes = Skia.PathEffect.MakeDash([CHECK_SIZE, CHECK_SIZE]);
+  canvas.save();
+  canvas.clipRect(frame, ClipOp.Intersect, false);
   paint.setBlendMode(BlendMode.DstOver);
-  if (background === 'transparent') {
-    const { size } = CHECKS;
-    const dashes = Skia.PathEffect.MakeDash([size, size]);
-    canvas.save();
-    canvas.clipRect(frame, ClipOp.Intersect, false);
-    inked(paint, CHECKS.light, 1, size).setPathEffect(dashes);
-    for (let row = 0; row * size < frame.height; row++) {
-      const y = frame.y + (row + 0.5) * size;
-      canvas.drawLine(frame.x - (row % 2) * size, y, frame.x + frame.width, y, paint);
-    }
-    paint.setPathEffect(null);
-    dashes.dispose();
-    canvas.restore();
+  inked(paint, PAPER, 0.1, CHECK_SIZE).setPathEffect(dashes);
+  for (let row = 0; row * CHECK_SIZE < frame.height; row++) {
+    const y = frame.y + (row + 0.5) * CHECK_SIZE;
+    canvas.drawLine(frame.x - (row % 2) * CHECK_SIZE, y, frame.x + frame.width, y, paint);
   }
-  canvas.drawPaint(inked(paint, background === 'transparent' ? CHECKS.dark : background));
-  paint.setBlendMode(BlendMode.SrcOver);
+  paint.setPathEffect(null);
+  dashes.dispose();
+  canvas.restore();
 }
 
-function dimOutside(canvas: SkCanvas, paint: SkPaint, frame: Rect): void {
+/** As four strips, since a pass over the whole canvas is slow in a browser without a GPU. */
+function dimOutside(canvas: SkCanvas, paint: SkPaint, { x, y, width, height }: Rect, viewport: Size): void {
   'worklet';
-  canvas.save();
-  canvas.clipRect(frame, ClipOp.Difference, false);
-  canvas.drawPaint(inked(paint, OUTSIDE_FRAME.color, OUTSIDE_FRAME.alpha));
-  canvas.drawRect(frame, inked(paint, PAPER, 0.22, 2));
-  canvas.restore();
+  inked(paint, OUTSIDE_FRAME.color, OUTSIDE_FRAME.alpha).setAntiAlias(false);
+  for (const top of [0, y + height]) canvas.drawRect({ x: 0, y: top, width: viewport.width, height: y }, paint);
+  for (const left of [0, x + width]) canvas.drawRect({ x: left, y, width: x, height }, paint);
+  canvas.drawRect({ x: x - 0.5, y: y - 0.5, width: width + 1, height: height + 1 }, inked(paint, PAPER, 0.22, 1));
+  paint.setAntiAlias(true);
 }
 
 function drawMark(canvas: SkCanvas, paint: SkPaint, mark: Mark, view: Matrix): void {
@@ -116,16 +114,17 @@ function drawMark(canvas: SkCanvas, paint: SkPaint, mark: Mark, view: Matrix): v
   drawSvgPath(canvas, svg, inked(paint, mark.color, mark.alpha, mark.width));
 }
 
-/** `view` takes the picture plane to the screen. */
-export function recordScene({ layers, background, viewport, frame, marks }: Scene, view: Matrix): SkPicture {
+/** On transparency: as in an export, the background goes under the blended layers. `view` takes the plane to the screen. */
+export function recordScene({ layers, checks, viewport, frame, marks }: Scene, view: Matrix): SkPicture {
   'worklet';
   const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording();
   const paint = Skia.Paint();
   canvas.clipRect({ x: 0, y: 0, ...viewport }, ClipOp.Intersect, false);
   drawLayers(canvas, paint, layers, view);
-  drawBackground(canvas, paint, background, frame);
-  dimOutside(canvas, paint, frame);
+  if (checks) drawChecks(canvas, paint, frame);
+  paint.setBlendMode(BlendMode.SrcOver);
+  dimOutside(canvas, paint, frame, viewport);
   paint.setStrokeCap(StrokeCap.Round);
   paint.setStrokeJoin(StrokeJoin.Round);
   for (const mark of marks) drawMark(canvas, paint, mark, view);

@@ -15,6 +15,8 @@ import { useViewGesture } from './use-view-gesture';
 import { useWheel } from './use-wheel';
 import { createViewDriver } from './view-driver';
 
+const UNDER_CHECKS = '#262626';
+
 interface PreviewProps {
   /** The most room that the sheet ever leaves. */
   largest: Size;
@@ -25,6 +27,7 @@ function LivePreview({ largest, onRetry }: PreviewProps & { onRetry(): void }) {
   const { viewport, shrink, tool } = usePreviewState();
   const { fractal, history } = session;
   const { camera, render } = fractal;
+  const checks = render.background === 'transparent';
 
   const shown = useMemo(() => tool?.shown?.(session) ?? session.fractal, [tool, session]);
   const stage = useMemo(() => stageFor(camera, render, viewport, shrink), [camera, render, viewport, shrink]);
@@ -32,10 +35,10 @@ function LivePreview({ largest, onRetry }: PreviewProps & { onRetry(): void }) {
     () => ({
       viewport: stage.viewport,
       frame: stage.frame,
-      background: render.background,
+      checks,
       marks: tool?.marks(session, stage) ?? [],
     }),
-    [stage, render.background, tool, session],
+    [stage, checks, tool, session],
   );
   const request = usePreviewRequest(shown, session);
   const { scene, status } = useLiveScene(request, fractal.layers, setting);
@@ -52,7 +55,11 @@ function LivePreview({ largest, onRetry }: PreviewProps & { onRetry(): void }) {
 
   return (
     <>
-      <View pointerEvents="none" className="absolute">
+      <View
+        pointerEvents="none"
+        className="absolute inset-0"
+        style={{ backgroundColor: checks ? UNDER_CHECKS : render.background }}
+      >
         <SceneCanvas largest={largest} scene={scene} view={view} />
       </View>
       <GestureDetector gesture={gesture}>

@@ -24,8 +24,8 @@ export type Mark =
 export interface Scene {
   /** Bottom first. */
   layers: SceneLayer[];
-  /** A colour, or "transparent". */
-  background: string;
+  /** Whether to show that the background is transparent. */
+  checks: boolean;
   viewport: Size;
   frame: Rect;
   marks: Mark[];

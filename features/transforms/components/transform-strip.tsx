@@ -1,13 +1,15 @@
 import Link from 'lucide-react-native/icons/link-2';
+import List from 'lucide-react-native/icons/list';
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Chip } from '@/components';
+import { Chip, IconButton } from '@/components';
 import { selectTransform, useSession, useSettledLayer } from '@/features/editor/store';
 import { summarize, type TransformSummary } from '../transform-look';
+import { showTransformList } from './transform-list';
 
 /** Part of the chip before the selected one stays in view, to show that there is more. */
-const PEEK = 56;
+const PEEK = 28;
 
 interface TransformChipProps extends TransformSummary {
   selected: boolean;
@@ -51,9 +53,10 @@ export function TransformStrip({ children }: { children?: ReactNode }) {
   }, []);
 
   return (
-    <View className="flex-row items-center pr-2">
+    <View className="flex-row items-center px-2">
+      <IconButton icon={List} label="List all transforms" onPress={showTransformList} />
       <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <View role="radiogroup" aria-label="Transforms" className="flex-row gap-1.5 pl-4 pr-2">
+        <View role="radiogroup" aria-label="Transforms" className="flex-row gap-1.5 pr-2">
           {summarize(layer).map((summary) => (
             <TransformChip key={summary.id} {...summary} selected={summary.id === selectedId} onPlaced={onPlaced} />
           ))}
