@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { COLORS, type Colors, type Scheme } from '@/constants/theme';
@@ -18,9 +19,15 @@ export const useThemeSetting = create<ThemeState>()(
   }),
 );
 
+// The web's useColorScheme misses a change made while its component is hidden, as the Editor's other tabs are.
+function onSystemChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export function useScheme(): Scheme {
   const setting = useThemeSetting((state) => state.setting);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSyncExternalStore(onSystemChange, Appearance.getColorScheme) === 'dark' ? 'dark' : 'light';
   return setting === 'system' ? system : setting;
 }
 

@@ -52,7 +52,13 @@ export function SegmentedControl<Value>({ label, options, value, onChange, class
             onPress={() => index !== chosen && onChange(option.value)}
           >
             {option.icon && <Icon as={option.icon} size={16} tone={tone} />}
-            <Text variant="label" tone={tone} className="shrink text-center text-[13px] leading-4">
+            <Text
+              variant="label"
+              tone={tone}
+              className="shrink text-center text-[13px] leading-4"
+              adjustsFontSizeToFit
+              numberOfLines={option.label.includes(' ') ? 2 : 1}
+            >
               {option.label}
             </Text>
           </Touchable>
