@@ -5,13 +5,16 @@ import { Root } from '@/app/root';
 import { ControlProviders, Slider, Text } from '@/components';
 import { formatNumber, parseNumber } from '@/components/fields/number-text';
 import { COLORS } from '@/constants/theme';
+import { animations } from '@/features/animate/store';
 import { EDITOR_TABS } from '@/features/editor/tabs';
 import { jobs, outputPath } from '@/features/jobs/store';
 import { addFractal, fractals } from '@/features/library/store';
+import { scripts } from '@/features/script/scripts';
 import { blankFractal } from '@/flame/defaults';
 import { inThreeDimensions } from '@/flame/edits';
 import { useThemeSetting } from '@/hooks/use-theme';
 import { files } from '@/services/files';
+import { useRecordReports } from '@/services/records';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -82,6 +85,20 @@ describe('screens', () => {
     await press(`Open ${extension}`);
     expect(screen.getByText('640 × 480 · 2 kB')).toBeOnTheScreen();
     expect(screen.queryByText('This export is gone')).toBeNull();
+  });
+
+  test('a library saved by release 0.1.0 opens with nothing lost', async () => {
+    const saved = Object.entries(require('../fixtures/library-0.1.0.json')).sort();
+    for (const [path, text] of saved) await files.write(path, text);
+    await launch();
+
+    const collections = { fractals, scripts, animations, jobs };
+    const newest = new Map(saved.map(([path, text]) => [path.split('.')[0], JSON.parse(text)]));
+    expect(newest.size).toBe(7);
+    for (const [path, record] of newest) expect(collections[path.split('/')[0]].get(record.id)).toMatchObject(record);
+    expect(useRecordReports.getState().findings).toEqual([]);
+    await press('Open Layered 火');
+    expect(screen.getByLabelText('Undo')).toBeOnTheScreen();
   });
 });
 
