@@ -13,8 +13,13 @@ export function ExportsButton() {
   });
   if (percent === undefined) return <IconButton icon={Images} label="Exports" onPress={openExports} />;
   return (
-    <Touchable label="Exports" className="min-h-11 justify-center px-1" onPress={openExports}>
-      <StatusPill label={`Rendering ${percent}%`} tone="warning" />
+    <Touchable
+      label="Exports"
+      accessibilityHint={`Rendering, ${percent}% done`}
+      className="min-h-11 min-w-11 justify-center"
+      onPress={openExports}
+    >
+      <StatusPill label={`${percent}%`} tone="warning" />
     </Touchable>
   );
 }
