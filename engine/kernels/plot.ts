@@ -26,22 +26,22 @@ export interface Batch {
   colorRow: Int;
 }
 
-/** Makes rounding to the nearest round down, and keeps a point on the very edge of a bin in that bin. */
+/** Makes rounding to the nearest round down. Close enough for a colour, but a place would leak over a sharp edge. */
 const ROUND_DOWN = -0.499;
 
-function loadView(spatial: boolean, shift: number): (record: Int) => Position {
+function loadView(spatial: boolean): (record: Int) => Position {
   const apply = loadMatrix(VIEW, spatial);
   return (record) => {
     const { x, y, z } = apply(loadPosition(record));
     // A point behind the camera gets no place.
     const nearness = spatial ? (!(z > 1e-6) ? NaN : 1 / z) : 1;
-    return { x: x * nearness + shift, y: y * nearness + shift, z };
+    return { x: x * nearness, y: y * nearness, z };
   };
 }
 
 /** Appends a tile and a hit for each point inside the histogram, from byte `start` on. Returns the new end. */
 export function plot({ points, colors, bytes, colorScales, colorRow }: Batch, start: Int, spatial: boolean): Int {
-  const view = loadView(spatial, ROUND_DOWN);
+  const view = loadView(spatial);
   const [width, height, top] = [ints(loadInt(GRID.width)), ints(loadInt(GRID.height)), ints(loadInt(GRID.top))];
   const tileShift = loadInt(GRID.tileShift);
   const tileMask = ints((1 << tileShift) - 1);
@@ -54,7 +54,7 @@ export function plot({ points, colors, bytes, colorScales, colorRow }: Batch, st
   for (let at = int(0); at < bytes; at += RECORD.size) {
     const { x, y } = view(points + at);
     // Rows are counted in the whole picture first, so that every strip rounds alike.
-    const [column, row] = [toInts(x), toInts(y) - top];
+    const [column, row] = [toInts(Math.floor(x)), toInts(Math.floor(y)) - top];
     const inside = laneBits(isAtMost(column, width - 1) && isAtMost(row, height - 1));
     const bin = row * width + column;
     const color = toInts(Math.min(loadReals(colors + at + RECORD.color) * colorScale + colorOffset, lastColor));
@@ -69,7 +69,7 @@ export function plot({ points, colors, bytes, colorScales, colorRow }: Batch, st
 
 /** As `plot`, but appends every point's x and y. */
 export function trace({ points, bytes }: Batch, start: Int, spatial: boolean): Int {
-  const view = loadView(spatial, 0);
+  const view = loadView(spatial);
   let end = start;
   for (let at = int(0); at < bytes; at += RECORD.size) {
     const { x, y } = view(points + at);
