@@ -34,9 +34,12 @@ export function PictureTile({ uri, caption, selected, busy, children, className,
         {children}
         {busy && <ActivityIndicator color={colors.muted} aria-hidden />}
         {selected && (
-          <View className="absolute inset-0 items-end rounded-xl border-[3px] border-primary p-1">
-            <View className="h-5 w-5 items-center justify-center rounded-full bg-primary">
-              <Icon as={Check} size={14} tone="on-primary" />
+          <View className="absolute inset-0 rounded-xl border-[3px] border-primary">
+            {/* The gap in the page's colour is what shows a dark ring on a dark picture. */}
+            <View className="flex-1 items-end rounded-[9px] border-2 border-page p-0.5">
+              <View className="h-6 w-6 items-center justify-center rounded-full border-2 border-page bg-primary">
+                <Icon as={Check} size={14} tone="on-primary" />
+              </View>
             </View>
           </View>
         )}
