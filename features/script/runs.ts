@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { messageOf } from '@/components';
 import { Cancelled, type ScriptFailure } from '@/engine/protocol';
 import { newSeed } from '@/features/create/new-seed';
-import { applyEdit, currentSelection, type Session } from '@/features/editor/store';
+import { applyEdit, currentSelection, useEditor, type Session } from '@/features/editor/store';
 import { isSameArt } from '@/features/editor/store/document';
 import { addFractal, fractals } from '@/features/library/store';
 import { newFractal } from '@/flame/defaults';
@@ -38,6 +38,11 @@ export function clearRun(): void {
   useRun.getState().run?.stop();
   useRun.setState({ run: undefined });
 }
+
+// What a finished run said was about the fractal that was open then.
+useEditor.subscribe(({ session }, before) => {
+  if (session?.document.key !== before.session?.document.key && useRun.getState().run?.outcome) clearRun();
+});
 
 function applyTo(started: Session, result: Fractal): RunSuccess | ScriptFailure {
   const now = currentSelection();
