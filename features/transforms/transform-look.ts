@@ -3,7 +3,7 @@ import type { Layer, Transform } from '@/flame/schema';
 
 /** Light enough to carry a black letter, and far apart for neighbouring numbers. */
 const COLORS = ['#ff7a70', '#ffd54a', '#6ee08a', '#5cd3f5', '#a79bff', '#ff8fd6', '#ffab5e', '#c4ec5f'];
-const FINAL_COLOR = '#e8e8e8';
+const FINAL_COLOR = '#aab2bd';
 
 /** The same on its chip and on its triangle. */
 export function transformColor(layer: Layer, transform: Transform): string {

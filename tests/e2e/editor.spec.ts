@@ -138,6 +138,59 @@ test('an empty picture says why, and offers to find the fractal', async ({ page 
   await expect.poll(async () => Math.max(...(await shownCells(page)))).toBeGreaterThan(60);
 });
 
+test('the preview comes back after the engine dies and after WebGL is lost', async ({ page }) => {
+  await page.addInitScript(() => {
+    window.Worker = class extends Worker {
+      constructor(url, options) {
+        super(url, options);
+        if (options?.name === 'engine') window.killEngine = () => this.dispatchEvent(new Event('error'));
+      }
+    };
+  });
+  await openInEditor(page, named('Sturdy'));
+  const before = await shownCells(page);
+  await choose(page, 'View');
+  await setNumber(page, 'Preview quality', 1000);
+  await setNumber(page, 'Rotation', 180);
+  await page.evaluate(() => killEngine());
+  await setNumber(page, 'Preview quality', 100);
+  await page.locator('canvas').evaluate((canvas) => {
+    const context = canvas.getContext('webgl2').getExtension('WEBGL_lose_context');
+    canvas.addEventListener('webglcontextlost', () => setTimeout(() => context.restoreContext()));
+    context.loseContext();
+  });
+  await choose(page, 'Colour');
+  await button(page, 'Reverse').tap();
+  const turned = before.map((_, index) => before[before.length - 3 - 3 * Math.floor(index / 3) + (index % 3)]);
+  await expectShown(page, turned).toBeGreaterThan(2);
+  await button(page, 'Undo').tap();
+  await expectShown(page, turned).toBeLessThan(1);
+});
+
+test('the gradient’s stops are added and dragged by touch, and the sheet slides', async ({ page }) => {
+  await openInEditor(page, named('Stops'));
+  await choose(page, 'Colour');
+  const { x, y, width } = await page.getByRole('img', { name: 'Gradient with 4 stops' }).boundingBox();
+  const along = (share) => ({ x: x + 9 + share * (width - 18), y: y + 22 });
+  await page.touchscreen.tap(along(0.18).x, along(0.18).y);
+  await expect(page.getByText('Stop 2 of 5')).toBeVisible();
+  await touchDrag(page, along(0.18), along(0.85));
+  await expect(page.getByText('Stop 4 of 5')).toBeVisible();
+  expect(await valueOf(page, 'Position')).toBeCloseTo(0.85, 1);
+  await button(page, 'Undo').tap();
+  await expect
+    .poll(async () => (await savedRecords(page))[0].palette.stops.map(({ pos }) => pos))
+    .toEqual(about([0, 0.18, 0.35, 0.7, 1]));
+
+  const half = await preview(page).boundingBox();
+  const grabber = { x: 40, y: half.y + half.height + 10 };
+  await touchDrag(page, grabber, { ...grabber, y: grabber.y + 220 });
+  await expect.poll(async () => (await preview(page).boundingBox()).height).toBeGreaterThan(500);
+  // A browser spends a tap that follows a flick on stopping it.
+  await page.getByRole('tab', { name: 'Transforms' }).click();
+  await expect.poll(() => preview(page).boundingBox()).toEqual(half);
+});
+
 test('the preview blends layers as the engine does in an export', async ({ page }) => {
   const patch = (x, y, color, blend) =>
     layerOf([squareAt(x, y, 1.1)], { name: blend, blend, opacity: 0.8, palette: solidPalette(color) });

@@ -22,7 +22,7 @@ export function activeMarks(figure: Figure, color: string): Mark[] {
   const stem: Mark[] = knob ? [{ kind: 'outline', points: [origin, knob], color, width: 1, alpha: 0.45 }] : [];
   return [
     ...stem,
-    ...outlines(figure, color, 2, 1, 0.16),
+    ...outlines(figure, color, 2, 1, 0.1),
     // O lies on top of a pile of handles, since it is the one that a finger takes.
     ...handles
       .reverse()
