@@ -14,7 +14,7 @@ export const dimensionOf = (matrix: Matrix): Dimension => (matrix.length === MAT
 const columnCount = (matrix: Matrix): number => CORNERS[dimensionOf(matrix)].length;
 
 /** Each axis has a column, and the origin has the last. */
-export const columnOf = (matrix: Matrix, corner: Corner): number =>
+const columnOf = (matrix: Matrix, corner: Corner): number =>
   corner === 'O' ? columnCount(matrix) - 1 : 'XYZ'.indexOf(corner);
 
 function readColumn(matrix: Matrix, corner: Corner): number[] {

@@ -4,7 +4,7 @@ import { Refusal } from '../refusal';
 import type { Dimension, Fractal, Layer, Transform } from '../schema';
 import { withSuffix } from './names';
 
-export function transformInDimension(transform: Transform, dimension: Dimension): Transform {
+function transformInDimension(transform: Transform, dimension: Dimension): Transform {
   const { affine, post } = transform;
   return { ...transform, affine: toDimension(affine, dimension), ...(post && { post: toDimension(post, dimension) }) };
 }

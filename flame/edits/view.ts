@@ -22,7 +22,7 @@ export const setRender = (fractal: Fractal, fields: Partial<RenderSettings>): Fr
 });
 
 /** From −180 up to 180. */
-export const wrapDegrees = (degrees: number): number => degrees - 360 * Math.floor((degrees + 180) / 360);
+const wrapDegrees = (degrees: number): number => degrees - 360 * Math.floor((degrees + 180) / 360);
 
 /** What fingers did to a picture: zoomed and turned it about its top left corner, then shifted it, in pixels. */
 export interface ViewMove {

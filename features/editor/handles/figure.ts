@@ -33,9 +33,9 @@ const LEAST_SNAP_POINTS = 8;
 
 const minus = (a: Vector, b: Vector): number[] => a.map((value, axis) => value - b[axis]);
 const dot = (a: Vector, b: Vector): number => a.reduce((sum, value, axis) => sum + value * b[axis], 0);
-export const distance = (a: Vector, b: Vector): number => Math.hypot(...minus(a, b));
+const distance = (a: Vector, b: Vector): number => Math.hypot(...minus(a, b));
 
-export function toPlanePoint(toPlane: Matrix, [x, y, z = 0]: Vector): Point {
+function toPlanePoint(toPlane: Matrix, [x, y, z = 0]: Vector): Point {
   const rows = toSpatial(toPlane);
   return [dot([x, y, z, 1], rows), dot([x, y, z, 1], rows.slice(4))];
 }
@@ -59,7 +59,7 @@ export function handlesOf(figure: Figure): [Handle, Point][] {
 }
 
 /** Whether a screen point lies on the face O, X, Y. */
-export function contains(figure: Figure, [x, y]: Point): boolean {
+function contains(figure: Figure, [x, y]: Point): boolean {
   const [o, a, b] = planeCorners(figure).map((corner) => onScreen(figure, corner));
   const [u, v] = applyFlat(invertFlat([a[0] - o[0], b[0] - o[0], o[0], a[1] - o[1], b[1] - o[1], o[1]]), x, y);
   return u >= 0 && v >= 0 && u + v <= 1;

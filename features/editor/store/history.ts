@@ -1,4 +1,4 @@
-export const UNDO_STEPS = 100;
+const UNDO_STEPS = 100;
 
 export interface History<State> {
   past: readonly State[];

@@ -8,10 +8,7 @@ export const useSession = <Part>(pick: (session: Session) => Part): Part =>
 
 const usePart = <Part>(pick: (session: Session) => Part): Part => useEditor(({ session }) => pick(session as Session));
 
-/** Changes on every frame of a gesture. Whatever is slow to redraw should use `useSettledFractal`. */
-export const useFractal = (): Fractal => usePart(({ fractal }) => fractal);
-
-/** Changes once for each undo step. */
+/** Changes once for each undo step, where a session's `fractal` changes on every frame of a gesture. */
 export const useSettledFractal = (): Fractal => usePart(({ history }) => history.present);
 
 export const useSelectedLayer = (): Layer => usePart(({ layer }) => layer);

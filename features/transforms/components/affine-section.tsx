@@ -5,7 +5,7 @@ import { applyEdit, onTransform, useSelectedTransform } from '@/features/editor/
 import { matrixAt, type MatrixSlot } from '@/flame/edits';
 import { onMatrix } from '../transform-tool';
 
-export const SLOT_NAMES: Record<MatrixSlot, string> = { affine: 'Affine', post: 'Post affine' };
+const SLOT_NAMES: Record<MatrixSlot, string> = { affine: 'Affine', post: 'Post affine' };
 const SLOTS = (['affine', 'post'] as const).map((value) => ({ value, label: SLOT_NAMES[value] }));
 
 export function AffineSection({ slot, onSlot }: { slot: MatrixSlot; onSlot(slot: MatrixSlot): void }) {
