@@ -7,8 +7,6 @@ import { deleteJob, outputPath, type Job } from './store';
 
 const fitsInPhotos = ({ fileName }: Job): boolean => /\.(png|mp4)$/.test(fileName);
 
-export const shareExport = (job: Job): Promise<void> => sharing.share(outputPath(job));
-
 export function otherWaysOut(path: string): MenuAction[] {
   return [
     { label: 'Share', icon: Share, run: () => sharing.share(path) },
@@ -22,7 +20,7 @@ export function otherWaysOut(path: string): MenuAction[] {
 
 /** To the photo library, or as a download. Where that cannot be, it offers the other ways, and the file stays here. */
 async function deliver(job: Job): Promise<void> {
-  if (!sharing.hasShareSheet) return shareExport(job).then(() => showSuccess(`Downloaded "${job.name}"`));
+  if (!sharing.hasShareSheet) return sharing.share(outputPath(job)).then(() => showSuccess(`Downloaded "${job.name}"`));
   if (!fitsInPhotos(job)) return void showMenu(`"${job.name}" is ready`, otherWaysOut(outputPath(job)));
   const saved = await sharing.saveToPhotos(outputPath(job)).catch(() => undefined);
   if (saved) return showSuccess('Saved to Photos');

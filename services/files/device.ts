@@ -5,7 +5,7 @@ import { CACHE_FOLDER } from './types';
 const rootOf = (path: string): Directory => (path.split('/')[0] === CACHE_FOLDER ? Paths.cache : Paths.document);
 
 export const fileAt = (path: string): File => new File(rootOf(path), path);
-export const folderAt = (path: string): Directory => new Directory(rootOf(path), path);
+const folderAt = (path: string): Directory => new Directory(rootOf(path), path);
 
 export function entryAt(path: string): File | Directory | undefined {
   return [fileAt(path), folderAt(path)].find(({ exists }) => exists);

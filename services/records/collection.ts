@@ -2,11 +2,11 @@ import { create } from 'zustand';
 import { openArchive, type Kind, type Listing } from './archive';
 import { reportFailure } from './reports';
 import { openShelf } from './shelf';
-import type { Shelf, StoredRecord } from './types';
+import type { StoredRecord } from './types';
 
-export const AUTOSAVE_MS = 2000;
+const AUTOSAVE_MS = 2000;
 const RETRY_MS = 15_000;
-/** Records read in one go: a screenful first, and then few enough that the screen never stalls. */
+/** Records read or written in one go: a screenful first, and then few enough that the screen never stalls. */
 const BATCH = 24;
 
 export type SaveStatus = 'saved' | 'unsaved' | 'failed';
@@ -24,6 +24,11 @@ const byNewest = (a: StoredRecord, b: StoredRecord): number => (a.updatedAt + a.
 const withEntries = <Value>(map: ReadonlyMap<string, Value>, entries: [string, Value][]) =>
   entries.reduce((copy, [id, value]) => copy.set(id, value), new Map(map));
 
+const withRecords = <Record extends StoredRecord>(map: ReadonlyMap<string, Record>, records: Record[]) =>
+  records.reduce((copy, record) => copy.set(record.id, record), new Map(map));
+
+const letScreenDraw = (): Promise<void> => new Promise((resume) => setTimeout(resume));
+
 function without<Value>(map: ReadonlyMap<string, Value>, ids: string[]): ReadonlyMap<string, Value> {
   const copy = new Map(map);
   ids.forEach((id) => copy.delete(id));
@@ -31,10 +36,8 @@ function without<Value>(map: ReadonlyMap<string, Value>, ids: string[]): Readonl
 }
 
 /** One kind of record: all of them in memory, each saved on its own. */
-export function openCollection<Record extends StoredRecord>(
-  { folder, ...kind }: Kind<Record> & { folder: string },
-  shelf: Shelf = openShelf(folder),
-) {
+export function openCollection<Record extends StoredRecord>({ folder, ...kind }: Kind<Record> & { folder: string }) {
+  const shelf = openShelf(folder);
   const archive = openArchive(shelf, kind);
   const useStore = create<CollectionState<Record>>(() => ({
     records: new Map(),
@@ -56,12 +59,7 @@ export function openCollection<Record extends StoredRecord>(
 
   function show(arrived: Record[]): void {
     if (arrived.length === 0) return;
-    setState(({ records }) => ({
-      records: withEntries(
-        records,
-        arrived.map((record) => [record.id, record]),
-      ),
-    }));
+    setState(({ records }) => ({ records: withRecords(records, arrived) }));
   }
 
   function newestFirst({ records }: CollectionState<Record>): readonly Record[] {
@@ -74,10 +72,7 @@ export function openCollection<Record extends StoredRecord>(
   /** Changes records at once, and saves them 2 seconds after the last change. `updatedAt` is left as given. */
   function stage(...changed: Record[]): void {
     setState(({ records, pending }) => ({
-      records: withEntries(
-        records,
-        changed.map((record) => [record.id, record]),
-      ),
+      records: withRecords(records, changed),
       pending: withEntries(
         pending,
         changed.map(({ id }) => [id, pending.get(id) ?? 'unsaved']),
@@ -111,7 +106,11 @@ export function openCollection<Record extends StoredRecord>(
     clearTimeout(timer);
     return inTurn(async () => {
       let saved = true;
-      for (const id of getState().pending.keys()) saved = (await write(id, quiet)) && saved;
+      for (const [index, id] of [...getState().pending.keys()].entries()) {
+        // A phone writes synchronously, and an import may bring thousands.
+        if (index > 0 && index % BATCH === 0) await letScreenDraw();
+        saved = (await write(id, quiet)) && saved;
+      }
       return saved;
     });
   }
@@ -154,7 +153,7 @@ export function openCollection<Record extends StoredRecord>(
       return listings.filter(isNews);
     });
     for (let start = 0; start < news.length; start += BATCH) {
-      if (start > 0) await new Promise((resume) => setTimeout(resume));
+      if (start > 0) await letScreenDraw();
       await inTurn(() => readBatch(news.slice(start, start + BATCH)));
       if (getState().phase !== 'loaded') setState({ phase: 'partial' });
     }

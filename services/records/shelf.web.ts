@@ -22,9 +22,11 @@ function guard(prefix: string, unsaved: () => Stashed[]): Stashed[] {
   addEventListener('pageshow', () => localStorage.removeItem(ownKey));
 
   const keys = Object.keys(localStorage).filter((key) => key.startsWith(prefix));
-  const left = keys.flatMap((key) => JSON.parse(localStorage.getItem(key) ?? '[]') as Stashed[]);
-  keys.forEach((key) => localStorage.removeItem(key));
-  return left;
+  return keys.flatMap((key) => {
+    const text = localStorage.getItem(key) ?? '[]';
+    localStorage.removeItem(key);
+    return JSON.parse(text) as Stashed[];
+  });
 }
 
 export function openShelf(folder: string): Shelf {
