@@ -10,6 +10,8 @@ const CANDIDATES_PER_ROUND = 4;
 const ROUNDS = 12;
 /** The appeal that ends the search. It is lowered with each round. */
 const GOOD_APPEAL = 0.8;
+/** The chosen one is framed again from more points, which find the faint tips that a trial misses. */
+const CAREFUL_POINTS = 32_768;
 
 const isSound = (trial: Trial | null): trial is Trial => trial !== null && !trial.flaw && trial.spill === 0;
 
@@ -27,7 +29,10 @@ export async function randomFractal(
     );
     sound.push(...(await Promise.all(trials)).filter(isSound));
     const good = sound.find(({ appraisal }) => appealOf(appraisal) >= GOOD_APPEAL * (1 - round / 8));
-    if (good) return { fractal: good.fractal, style };
+    if (!good) continue;
+    const reframed = await runTrial(studio, good.fractal, CAREFUL_POINTS);
+    if (isSound(reframed)) return { fractal: reframed.fractal, style };
+    sound.splice(sound.indexOf(good), 1);
   }
   throw new Refusal('No good fractal came up this time. Try again.');
 }

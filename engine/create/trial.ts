@@ -27,8 +27,13 @@ export interface Trial {
   signature: Signature;
 }
 
-export async function frame({ renderer, signal }: Studio, fractal: Fractal, size: Size): Promise<Framing | null> {
-  return frameAround(await renderer.points(fractal, FRAMING_POINTS, signal), fractal.camera, size);
+export async function frame(
+  { renderer, signal }: Studio,
+  fractal: Fractal,
+  size: Size,
+  points = FRAMING_POINTS,
+): Promise<Framing | null> {
+  return frameAround(await renderer.points(fractal, points, signal), fractal.camera, size);
 }
 
 /** A rough, tiny picture on transparency, so that it is judged the same over any background. */
@@ -45,8 +50,8 @@ export function glance({ renderer, signal }: Studio, fractal: Fractal, size = GL
 }
 
 /** Frames a fractal, draws it small, and exposes it by that picture. Null if there is nothing to frame. */
-export async function runTrial(studio: Studio, candidate: Fractal): Promise<Trial | null> {
-  const framing = await frame(studio, candidate, TRIAL);
+export async function runTrial(studio: Studio, candidate: Fractal, points?: number): Promise<Trial | null> {
+  const framing = await frame(studio, candidate, TRIAL, points);
   if (!framing) return null;
   const { camera, spill } = framing;
   const dim = clamp(TRIAL_TONE / Math.log1p(camera.scale ** 2), LIMITS.brightness);

@@ -33,7 +33,7 @@ export const spiral: Style = {
   nouns: ['Nautilus', 'Whirl', 'Tendril', 'Coil', 'Ammonite'],
   design(random) {
     const [near, far] = colorEnds(random);
-    const arms = random.pick([1, 1, 2, 2, 3, 4, 5]);
+    const arms = random.pick([1, 1, 2, 2, 3, 3, 5]);
     const lag = random.between(14, 36) / Math.sqrt(arms);
     const shrink = 1 - (lag / 360) * random.between(0.9, 1.5);
     const size = random.between(0.26, 0.42) / arms ** 0.25;
@@ -96,12 +96,14 @@ export const blossom: Style = {
   nouns: ['Dahlia', 'Bloom', 'Peony', 'Aster', 'Zinnia', 'Lotus'],
   design(random) {
     const [near, far] = colorEnds(random);
-    const length = random.between(0.28, 0.5);
+    const length = random.between(0.34, 0.55);
     const shape = multiply(
       similarity(1, random.pick([0, 0, random.between(-50, 50)]), 1),
       scaling(length, random.between(0.16, 0.36)),
     );
-    const taper = afterwards(newVariation('curl', 1, { c1: random.between(-0.3, 0.3), c2: random.between(-0.4, 0) }));
+    const taper = afterwards(
+      newVariation('curl', 1, { c1: random.between(-0.35, 0.35), c2: random.between(-0.12, 0.15) }),
+    );
     const petal = transform(
       { weight: 0.2, color: near, colorSpeed: 1, affine: scaling(0), post: shape, rotates: false },
       ...pearl(1, random),
@@ -151,7 +153,8 @@ export const fern: Style = {
       { weight: 0.05, color: near, colorSpeed: 1, rotates: false, post: [0.004, 0, 0, 0, rise / 2, -rise / 2] },
       ...pearl(1, random),
     );
-    const copies = random.whole(3, 9);
+    // Four hooked arms would look like a swastika.
+    const copies = random.pick([3, 5, 6, 7, 8, 9]);
     const circling = wreath(copies, similarity(random.between(6, 9), 90 + side * random.between(-40, 30)));
     const finalTransform = random.chance(0.65) ? circling : null;
     return { layers: [{ transforms: [stem, ...fronds, stalk], finalTransform }], camera: { rotate: -bend * 3 } };
