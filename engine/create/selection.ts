@@ -21,7 +21,7 @@ export function signatureOf({ pixels, width, height }: RenderedImage): Signature
 const lightOf = (signature: Signature): number => signature.reduce((sum, value) => sum + value, 0);
 
 /** The share of two pictures' light that they do not have in common. */
-export function difference(a: Signature, b: Signature): number {
+function difference(a: Signature, b: Signature): number {
   const apart = a.reduce((sum, value, index) => sum + Math.abs(value - b[index]), 0);
   return apart && (2 * apart) / (lightOf(a) + lightOf(b) + apart);
 }

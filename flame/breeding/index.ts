@@ -28,7 +28,8 @@ export interface Child {
 /** From this proposal on, children are also mutated, since parents that are much alike have few distinct ones. */
 const FIRST_MUTATED = 16;
 
-const hasTransforms = (layer: Layer): boolean => !layer.subFlameRef;
+/** A hidden layer is no part of the picture that the user chose to breed. */
+const canCross = (layer: Layer): boolean => layer.visible && !layer.subFlameRef;
 
 function childName([a, b]: Parents): string {
   const [first, second] = [a, b].map(({ name }) => name.trim().split(/\s+/));
@@ -38,9 +39,9 @@ function childName([a, b]: Parents): string {
 
 /** Each of the host's layers is crossed with one of the guest's. Layers that cannot be crossed come along whole. */
 function crossLayers(host: Fractal, guest: Fractal, cross: (own: Layer, mate: Layer) => Layer): Layer[] {
-  const mates = host.layers.some(hasTransforms) ? guest.layers.filter(hasTransforms) : [];
+  const mates = host.layers.some(canCross) ? guest.layers.filter(canCross) : [];
   const crossed = host.layers.map((layer, index) =>
-    hasTransforms(layer) && mates.length > 0 ? cross(layer, { ...mates[index % mates.length] }) : layer,
+    canCross(layer) && mates.length > 0 ? cross(layer, { ...mates[index % mates.length] }) : layer,
   );
   const whole = guest.layers.filter((layer) => !mates.includes(layer));
   return [...crossed, ...transplant(whole, guest, host)];
@@ -112,7 +113,7 @@ export function proposeChild(given: Parents, mode: BreedingMode, index: number, 
   const fractal = newFractal({
     name: childName(parents),
     parentIds: parents.map(({ id }) => id),
-    layers: layers.map((layer) => (hasTransforms(layer) ? mutateLayer(layer, { strength }, random) : layer)),
+    layers: layers.map((layer) => (canCross(layer) ? mutateLayer(layer, { strength }, random) : layer)),
     dimension,
     camera,
     palette,

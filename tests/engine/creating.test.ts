@@ -85,6 +85,13 @@ describe('fit', () => {
     expect(2 * camera.scale).toBeLessThan(0.9);
   });
 
+  test('frames the core of a flame that thins out towards infinity', async () => {
+    // Inverting an evenly filled unit disc leaves a share 1/r² of the points beyond r: 35% beyond 1.7, 2% beyond 7.
+    const variations = [newVariation('blur_circle'), { ...newVariation('spherical'), stage: 'post' }];
+    const { camera } = await engine.call('fit', { fractal: fractalOf([layerOf([{ variations }])]), ...TILE });
+    expect(0.5 / camera.scale).toBeCloseTo(3, 0);
+  });
+
   test('leaves out rare strays, and refuses a single point', async () => {
     const fractal = fractalOf([layerOf([squareAt(0, 0, 1), dotAt(500, 0, { weight: 0.001 })])]);
     expect((await engine.call('fit', { fractal, ...TILE })).camera.scale).toBeGreaterThan(0.7);

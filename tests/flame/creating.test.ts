@@ -130,6 +130,11 @@ describe('breeding', () => {
     ]);
   });
 
+  test('a hidden layer lends no transforms', () => {
+    const veiled = fractalOf([layerOf([{ color: 0.9 }], { visible: false }), layerOf([{ color: 0.5 }])]);
+    expect(colorsOf(first([colored(0.1), veiled], { kind: 'alternate' }))).toEqual([0.1, 0.5]);
+  });
+
   test('a linked pair is inherited whole', () => {
     const plain = colored(0.1, 0.2);
     const linked = { ...plain, layers: [edits.addLinkedTransform(plain.layers[0], plain.layers[0].transforms[0].id)] };
