@@ -1,4 +1,5 @@
 import { envelopeOf, frameAt, frameCount, SILENCE, type Curve } from '@/flame/animation';
+import { concatBytes } from '../bytes';
 import { drawFrames } from '../frames';
 import {
   FIRST_CHECKPOINT,
@@ -13,6 +14,8 @@ import { toRecord, type SpooledFrame } from './spool';
 
 /** Encoders that may be lost in a row, with no key frame gained, before the export fails. */
 const MOST_LOSSES = 3;
+/** Small frames come faster than the phone's bridge can answer, so they cross it together. */
+const SEND_MILLISECONDS = 100;
 
 function curveOf({ animation: { audio, fps }, loudness }: EncodeRequest): Curve {
   if (!audio || !loudness) return SILENCE;
@@ -34,6 +37,14 @@ export async function encodeVideo(
   async function withOneEncoder(): Promise<Checkpoint> {
     const encoder = plan.container === 'zip' ? pngEncoder(renderer) : videoEncoder(plan, animation.fps);
     let { frame: framesDone, position } = checkpoint;
+    const unsent: Uint8Array[] = [];
+    let sentAt = 0;
+
+    async function send(): Promise<void> {
+      const bytes = concatBytes(unsent.splice(0));
+      await emit({ position: position - bytes.length, bytes, framesDone, checkpoint });
+      sentAt = performance.now();
+    }
 
     async function spool(frames: SpooledFrame[]): Promise<void> {
       for (const encoded of frames) {
@@ -43,9 +54,11 @@ export async function encodeVideo(
           throw new EncoderLost('The video encoder keeps changing its format.');
         }
         if (encoded.key) checkpoint = { frame: framesDone, position, stream };
-        const bytes = toRecord(encoded);
-        await emit({ position, bytes, framesDone: ++framesDone, checkpoint });
-        position += bytes.length;
+        const record = toRecord(encoded);
+        unsent.push(record);
+        position += record.length;
+        framesDone++;
+        if (encoded.key || framesDone === end || performance.now() - sentAt >= SEND_MILLISECONDS) await send();
       }
     }
 

@@ -7,7 +7,14 @@ import { videoExport } from '@/features/animate/export/video-export';
 import { changed, newAnimation, newSequence, bind, resizeClip, updateClip } from '@/flame/animation';
 import { blankFractal, newVariation } from '@/flame/defaults';
 
-const ffmpeg = (...args) => execFileSync('ffmpeg', ['-v', 'error', '-y', ...args], { maxBuffer: 2 ** 30 });
+/** An argument that is bytes goes in through a pipe. */
+function ffmpeg(...args) {
+  const named = args.map((arg) => (Buffer.isBuffer(arg) ? '-' : arg));
+  return execFileSync('ffmpeg', ['-v', 'error', '-y', ...named], {
+    input: args.find(Buffer.isBuffer),
+    maxBuffer: 2 ** 30,
+  });
+}
 
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'fractal-video-'));
 
@@ -18,9 +25,9 @@ export function probe(path) {
 }
 
 /** Each frame as RGB, averaged down to `side` × `side`. Reads pictures and videos alike. */
-export function framesOf(path, side, inputOptions = []) {
+export function framesOf(file, side) {
   const filter = `scale=flags=accurate_rnd+full_chroma_int,format=rgb24,scale=${side}:${side}:flags=area+accurate_rnd`;
-  const all = ffmpeg(...inputOptions, '-i', path, '-vf', filter, '-fps_mode', 'passthrough', '-f', 'rawvideo', '-');
+  const all = ffmpeg('-i', file, '-vf', filter, '-fps_mode', 'passthrough', '-f', 'rawvideo', '-');
   const length = 3 * side * side;
   return Array.from({ length: all.length / length }, (_, index) => all.subarray(index * length, (index + 1) * length));
 }
@@ -33,11 +40,15 @@ export const difference = (a, b) => mean(Array.from(a, (value, index) => Math.ab
 /** How much changes from each frame to the next; the last entry is the step from the last frame back to the first. */
 export const stepsOf = (frames) => frames.map((frame, index) => difference(frame, frames[(index + 1) % frames.length]));
 
-/** A 10 ms burst of tone half a second into every second. The extension chooses the format. */
-export function writeClickTrack(path, seconds) {
-  ffmpeg('-f', 'lavfi', '-i', `aevalsrc='0.8*sin(2*PI*1000*t)*between(mod(t,1),0.5,0.51)':s=44100:d=${seconds}`, path);
+/** Writes a formula of the time `t` as sound. The extension chooses the format. */
+export function writeSound(path, formula, seconds) {
+  ffmpeg('-f', 'lavfi', '-i', `aevalsrc='0.8*${formula}':s=44100:d=${seconds}`, path);
   return path;
 }
+
+/** A 10 ms burst of tone half a second into every second. */
+export const writeClickTrack = (path, seconds) =>
+  writeSound(path, 'sin(2*PI*1000*t)*between(mod(t,1),0.5,0.51)', seconds);
 
 /** The places where a series rises past half its range, at least `gap` places after the rise before. */
 function risesIn(values, gap) {

@@ -16,7 +16,8 @@ const snapped = (seconds: number): number => Math.round(seconds * 10) / 10;
 interface ClipBlockProps {
   animation: Animation;
   clip: Clip;
-  label: string;
+  /** Its place in the sequence, from 1. */
+  number: number;
   viewport: LiveViewport;
   selected: boolean;
   editable: boolean;
@@ -24,7 +25,7 @@ interface ClipBlockProps {
 }
 
 /** A clip on the timeline. While selected, it can be dragged along, and resized by its right end. */
-export function ClipBlock({ animation, clip, label, viewport, selected, editable, onSelect }: ClipBlockProps) {
+export function ClipBlock({ animation, clip, number, viewport, selected, editable, onSelect }: ClipBlockProps) {
   const { id, start, duration } = clip;
   const room = roomAround(animation, id);
   const dragged = useSharedValue<{ start: number; duration: number } | null>(null);
@@ -38,7 +39,9 @@ export function ClipBlock({ animation, clip, label, viewport, selected, editable
       .onChange(({ translationX }) => dragged.set(placeAt(translationX)))
       .onEnd(({ translationX }, completed) => {
         const to = placeAt(translationX);
-        if (completed) editClip(animation.id, id, (old) => ({ ...resizeClip(old, to.duration), start: to.start }));
+        const differs = to.start !== start || to.duration !== duration;
+        if (completed && differs)
+          editClip(animation.id, id, (old) => ({ ...resizeClip(old, to.duration), start: to.start }));
       })
       .onFinalize(() => dragged.set(null));
   }
@@ -67,17 +70,17 @@ export function ClipBlock({ animation, clip, label, viewport, selected, editable
         <View collapsable={false} className="flex-1">
           <Touchable
             role="radio"
-            label={label}
+            label={`Clip ${number}`}
             aria-checked={selected}
             className={cn('flex-1 overflow-hidden rounded-lg border border-tile', selected ? 'bg-primary' : 'bg-track')}
             onPress={onSelect}
           >
-            <View className="flex-row items-center gap-1 px-2 pt-1.5">
+            <View className="flex-row items-center gap-1 pl-2 pr-4 pt-1.5">
               {clip.bindings.some((binding) => bindingProblem(clip, binding)) && (
                 <Icon as={TriangleAlert} size={14} tone={tone} />
               )}
               <Text variant="caption" tone={tone} className="font-semibold" numberOfLines={1}>
-                {label}
+                {number} · {clip.keyframes[0].fractalSnapshot.name}
               </Text>
             </View>
             <View className="absolute inset-x-2.5 bottom-4">

@@ -66,7 +66,7 @@ export function Timeline({ animation, player, selected, editable, onSelect }: Ti
             {clips.map((clip, index) => (
               <ClipBlock
                 key={clip.id}
-                label={`Clip ${index + 1}`}
+                number={index + 1}
                 selected={clip.id === selected.id}
                 onSelect={() => onSelect(clip)}
                 {...{ animation, clip, viewport, editable }}
