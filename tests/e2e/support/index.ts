@@ -55,6 +55,8 @@ export async function touchDrag(page: Page, ...path: { x: number; y: number }[])
       await send('touchMove', [{ x: along('x'), y: along('y') }]);
     }
   }
+  // The finger rests before it lifts. Otherwise Chromium sees a fling, and spends the next tap on stopping it.
+  await page.waitForTimeout(120);
   await send('touchEnd', []);
   await session.detach();
 }
