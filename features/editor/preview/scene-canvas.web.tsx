@@ -5,6 +5,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import type { Size } from '@/flame/camera';
 import { recordScene } from './draw-scene';
 import type { SceneCanvasProps } from './scene-canvas';
+import { drawsInSoftware } from './software-drawing';
 
 const GPU_CACHE_BYTES = 64 * 2 ** 20;
 
@@ -22,13 +23,14 @@ function openSurface(canvas: HTMLCanvasElement) {
 
   return {
     draw(picture: SkPicture, size: Size): void {
-      const [width, height] = [size.width, size.height].map((side) => Math.round(side * devicePixelRatio));
+      const density = Math.min(devicePixelRatio, drawsInSoftware() ? 2 : Infinity);
+      const [width, height] = [size.width, size.height].map((side) => Math.round(side * density));
       if (!surface || canvas.width !== width || canvas.height !== height) {
         surface?.delete();
         Object.assign(canvas, { width, height });
         Object.assign(canvas.style, { width: `${size.width}px`, height: `${size.height}px` });
         surface = kit.MakeOnScreenGLSurface(context, width, height, kit.ColorSpace.SRGB);
-        surface?.getCanvas().scale(devicePixelRatio, devicePixelRatio);
+        surface?.getCanvas().scale(density, density);
       }
       surface?.getCanvas().clear(kit.TRANSPARENT);
       surface?.getCanvas().drawPicture((picture as unknown as { ref: KitPicture }).ref);

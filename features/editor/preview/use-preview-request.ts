@@ -6,6 +6,7 @@ import type { Fractal } from '@/flame/schema';
 import type { Session } from '../store';
 import type { FeedRequest } from './preview-feed';
 import { usePreviewState } from './preview-state';
+import { drawsInSoftware } from './software-drawing';
 import { previewPixels, stageFor } from './stage';
 
 /** Past this many, the engine blends the layers itself and sends one picture. */
@@ -29,6 +30,7 @@ export function usePreviewRequest(shown: Fractal, { fractal, history }: Session)
   const quality = usePreviewState((state) => state.quality);
   const shrink = usePreviewState((state) => state.shrink);
   const draft = fractal !== history.present;
+  const blendsDrafts = drawsInSoftware();
   const cameraMoves = fractal.camera !== history.present.camera;
 
   return useMemo(() => {
@@ -40,10 +42,10 @@ export function usePreviewRequest(shown: Fractal, { fractal, history }: Session)
         fractal: { ...withSubFlames(shown), camera },
         quality,
         draft,
-        blended: layers > (cameraMoves ? 1 : MOST_SEPARATE_LAYERS),
+        blended: layers > (cameraMoves || (draft && blendsDrafts) ? 1 : MOST_SEPARATE_LAYERS),
       };
     } catch (error) {
       return messageOf(error);
     }
-  }, [shown, viewport, shrink, quality, draft, cameraMoves]);
+  }, [shown, viewport, shrink, quality, draft, blendsDrafts, cameraMoves]);
 }
