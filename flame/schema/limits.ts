@@ -30,7 +30,7 @@ export const LIMITS = {
   quality: range(10, 5000),
   gamma: range(1, 5),
   brightness: range(0, 10_000),
-  gammaThreshold: range(0, 1),
+  gammaThreshold: range(0, 100),
   highlightPower: range(-1, 100),
   supersample: range(1, 4),
   filterRadius: range(0, 4),
