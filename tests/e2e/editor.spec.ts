@@ -186,8 +186,7 @@ test('the gradient’s stops are added and dragged by touch, and the sheet slide
   const grabber = { x: 40, y: half.y + half.height + 10 };
   await touchDrag(page, grabber, { ...grabber, y: grabber.y + 220 });
   await expect.poll(async () => (await preview(page).boundingBox()).height).toBeGreaterThan(500);
-  // A browser spends a tap that follows a flick on stopping it.
-  await page.getByRole('tab', { name: 'Transforms' }).click();
+  await openTab(page, 'Transforms');
   await expect.poll(() => preview(page).boundingBox()).toEqual(half);
 });
 

@@ -68,6 +68,8 @@ export async function twoFingerDrag(page: Page, ...fingers: { x: number; y: numb
     }));
     await session.send('Input.dispatchTouchEvent', { type: step ? 'touchMove' : 'touchStart', touchPoints });
   }
+  // They rest first, as in `touchDrag`.
+  await page.waitForTimeout(120);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
