@@ -39,7 +39,7 @@ export async function findVariants(studio: Studio, request: VariantsRequest): Pr
         original,
         mutation,
         seededRandom(seed, index),
-        BOLDNESS[index % BOLDNESS.length] * 1.25 ** round,
+        BOLDNESS[index % BOLDNESS.length] * 1.5 ** round,
       );
       const image = await look(layer);
       const after = appraise(image);

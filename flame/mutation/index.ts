@@ -100,8 +100,13 @@ function mutateOneVariation(layer: Layer, name: string, boldness: number, random
   });
 }
 
+/** Those that act on the most points come first. */
 export function variationsUsed(layer: Layer): string[] {
-  return [...new Set(allTransforms(layer).flatMap(({ variations }) => variations.map(({ name }) => name)))];
+  const shares = new Map<string, number>();
+  for (const transform of allTransforms(layer)) {
+    for (const { name } of transform.variations) shares.set(name, (shares.get(name) ?? 0) + shareOf(transform, layer));
+  }
+  return [...shares].sort((a, b) => b[1] - a[1]).map(([name]) => name);
 }
 
 /**
