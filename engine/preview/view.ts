@@ -63,7 +63,9 @@ export class View {
     const parts = partsOf(scene, request.blended);
     const leaves = allLeaves(scene);
     const full = fitWithin(request, MOST_PIXELS / leaves.length);
-    const draft = fitWithin(full, DRAFT_PIXELS[this.carriesBytes ? 'bytes' : 'strings']);
+    // A blended draft often redraws every layer, and then gives up some of its size and some of its quality.
+    const draftShare = request.blended ? 1 / Math.sqrt(leaves.length) : 1;
+    const draft = fitWithin(full, DRAFT_PIXELS[this.carriesBytes ? 'bytes' : 'strings'] * draftShare);
     this.plates.keepOnly(
       new Set(leaves.flatMap((leaf) => [full, draft].map((size) => this.plates.find(leaf, fractal, size)))),
     );
