@@ -1,7 +1,8 @@
-import { Canvas, Picture, type SkPicture } from '@shopify/react-native-skia';
+import { Canvas, Picture } from '@shopify/react-native-skia';
 import { memo } from 'react';
-import { useAnimatedReaction, useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import type { Size } from '@/flame/camera';
+import { useDisposeReplaced } from '@/hooks/use-dispose-replaced';
 import { recordScene } from './draw-scene';
 import type { Scene } from './scene';
 
@@ -12,25 +13,11 @@ export interface SceneCanvasProps {
   view: SharedValue<number[]>;
 }
 
-/** The canvas may still be reading one of the last few. */
-const RECORDINGS_KEPT = 4;
-
 /** Redraws on the UI thread, so a pinch keeps the screen's rate whatever JavaScript is doing. */
 export const SceneCanvas = memo(function SceneCanvas({ largest, scene, view }: SceneCanvasProps) {
   const picture = useDerivedValue(() => recordScene(scene.get(), view.get()));
-
-  // A recording keeps its images alive, and the garbage collector does not know how large they are.
-  const recent = useSharedValue<SkPicture[]>([]);
-  useAnimatedReaction(
-    () => picture.get(),
-    (newest, previous) => {
-      if (newest === previous) return;
-      const all = [...recent.get(), newest];
-      if (all.length > RECORDINGS_KEPT) all.shift()?.dispose();
-      recent.set(all);
-    },
-  );
-
+  // A recording keeps its images alive.
+  useDisposeReplaced(picture);
   return (
     <Canvas style={largest} colorSpace="srgb">
       <Picture picture={picture} />
