@@ -45,7 +45,14 @@ export function Workspace({ animation, actions, preview, previewShare, children 
         {actions}
       </Header>
       <View className={split ? 'flex-1 flex-row' : 'flex-1'}>
-        <View style={{ flex: previewShare * 100, display: hidesPreview ? 'none' : 'flex' }}>{preview}</View>
+        {/* iOS destroys what is not displayed, and a paused preview would come back blank. */}
+        <View
+          aria-hidden={hidesPreview}
+          className="overflow-hidden"
+          style={hidesPreview ? { height: 0 } : { flex: previewShare * 100 }}
+        >
+          {preview}
+        </View>
         <View style={split ? { width: panelWidth } : { flex: (1 - previewShare) * 100 }}>{children}</View>
       </View>
     </Screen>
