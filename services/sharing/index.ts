@@ -1,8 +1,9 @@
 import { Directory } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
+import { Refusal } from '@/flame/refusal';
 import { fileAt } from '../files/device';
-import { mediaTypeOf } from '../files/media-type';
+import { mediaTypeOf, nameOf } from '../files/media-type';
 import type { Sharing } from './types';
 
 /** Each system's code for a folder picker that the user closed. */
@@ -22,8 +23,10 @@ export const sharing: Sharing = {
       await fileAt(path).copy(await Directory.pickDirectoryAsync());
       return true;
     } catch (error) {
-      if (PICKER_CANCELLED.includes((error as { code: string }).code)) return false;
-      throw error;
+      const { code, message } = error as Error & { code: string };
+      if (PICKER_CANCELLED.includes(code)) return false;
+      if (!/already exists/i.test(message)) throw error;
+      throw new Refusal(`That folder already has a file named ${nameOf(path)}. Choose another folder.`);
     }
   },
 };

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { ControlProviders } from '@/components';
 import { HostLost } from '@/engine/protocol';
@@ -14,9 +15,21 @@ import { readBackupRecords } from '@/flame/formats/backup/read-records';
 import { engine } from '@/services/engine';
 import { files } from '@/services/files';
 import { fileAt } from '@/services/files/device';
+import { pickFile } from '@/services/picker';
 
 jest.mock('@/services/engine', () => ({ engine: { call: jest.fn() } }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+test("the picker's copies from earlier runs are removed, and those from this run are kept", async () => {
+  const copy = new File(Paths.cache, 'DocumentPicker/song.mp3');
+  const isLeftByPicking = async () => {
+    copy.create({ intermediates: true });
+    getDocumentAsync.mockResolvedValueOnce({ assets: null });
+    await pickFile();
+    return copy.exists;
+  };
+  expect([await isLeftByPicking(), await isLeftByPicking()]).toEqual([false, true]);
+});
 
 test("a backup goes out through the share sheet, and comes back from the phone's picker with its audio", async () => {
   engine.call.mockImplementation(async (_, request) => readBackupRecords(request.files));

@@ -15,6 +15,7 @@ import { startStill } from '@/features/render/still-job';
 import { blankFractal, newLayer } from '@/flame/defaults';
 import { engine } from '@/services/engine';
 import { files } from '@/services/files';
+import { sharing } from '@/services/sharing';
 
 jest.mock('@/services/engine', () => ({ engine: { call: jest.fn() } }));
 
@@ -202,6 +203,7 @@ test('if Photos fails the PNG is kept, and can be saved to Files', async () => {
     [7, 8],
     [7, 8],
   ]);
+  await expect(sharing.saveToFiles(outputPath(jobs.get(id)))).rejects.toThrow('That folder already has a file named');
 });
 
 test('at launch, a job that the last run left unfinished has failed, unless its file is whole', async () => {
