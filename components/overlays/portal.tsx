@@ -34,7 +34,8 @@ export function PortalHost({ children }: PropsWithChildren) {
   const coveredFrom = (index: number) => coveredIf(layers.slice(index).some(([, { leaving }]) => !leaving));
   return (
     <>
-      <View className="flex-1" {...coveredFrom(0)}>
+      {/* A phone would flatten this view away while it is uncovered, and so move the whole app at every sheet. */}
+      <View collapsable={false} className="flex-1" {...coveredFrom(0)}>
         {children}
       </View>
       {layers.map(([id, layer], index) => (

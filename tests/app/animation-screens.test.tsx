@@ -1,5 +1,5 @@
 import './support/styles';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { PNG } from 'pngjs';
 import { Root } from '@/app/root';
@@ -12,6 +12,7 @@ import { newAnimation, newSequence, packLoudness, resizeClip, SILENCE, updateCli
 import { blankFractal } from '@/flame/defaults';
 import { engine } from '@/services/engine';
 import { files } from '@/services/files';
+import { press, settle } from './support/screen';
 
 const picture = new Uint8Array(PNG.sync.write(new PNG({ width: 2, height: 2 })));
 
@@ -23,20 +24,6 @@ async function answer(method, _request, options) {
     for (let count = 0; count < 4; count++) order = await options.onEvent({ order, file: picture });
   }
   return new Promise(() => {});
-}
-
-async function settle() {
-  for (let round = 0; round < 2; round++) {
-    await act(() => jest.advanceTimersByTimeAsync(200));
-    const layout = { x: 0, y: 0, width: 390, height: 400 };
-    const asking = screen.UNSAFE_root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout);
-    act(() => asking.forEach(({ props }) => props.onLayout({ nativeEvent: { layout }, persist() {} })));
-  }
-}
-
-async function press(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await settle();
 }
 
 test('Animate and the Sequencer mount, play, edit their records and start the sound', async () => {

@@ -1,6 +1,9 @@
 import './support/quiet-console';
 import './support/styles';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
+import { makeMutable } from 'react-native-reanimated';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { Root } from '@/app/root';
 import { ControlProviders, Slider, Text } from '@/components';
 import { formatNumber, parseNumber } from '@/components/fields/number-text';
@@ -12,26 +15,13 @@ import { addFractal, fractals } from '@/features/library/store';
 import { scripts } from '@/features/script/scripts';
 import { blankFractal } from '@/flame/defaults';
 import { inThreeDimensions } from '@/flame/edits';
+import { useDisposeReplaced } from '@/hooks/use-dispose-replaced';
 import { useThemeSetting } from '@/hooks/use-theme';
 import { files } from '@/services/files';
 import { useRecordReports } from '@/services/records';
+import { press, settle } from './support/screen';
 
 beforeEach(() => jest.useFakeTimers());
-
-/** Jest lays nothing out, so every view that asks is told that it has a phone's room. */
-async function settle() {
-  for (let round = 0; round < 2; round++) {
-    await act(() => jest.advanceTimersByTimeAsync(250));
-    const layout = { x: 0, y: 0, width: 390, height: 700 };
-    const asking = screen.UNSAFE_root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout);
-    act(() => asking.forEach(({ props }) => props.onLayout({ nativeEvent: { layout }, persist() {} })));
-  }
-}
-
-async function press(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await settle();
-}
 
 async function launch() {
   render(<Root />);
@@ -59,6 +49,24 @@ describe('screens', () => {
     await press('Rename');
     expect(fractals.get(id).name).toBe('After');
     expect(screen.getByLabelText('Open After')).toBeOnTheScreen();
+  });
+
+  test('beside the sidebar, a screen clears the home bar, and leaves the notch to the sidebar', async () => {
+    const [window, insets] = [Dimensions.get('window'), { ...initialWindowMetrics.insets }];
+    Dimensions.set({ window: { ...window, width: 932, height: 430 } });
+    Object.assign(initialWindowMetrics.insets, { left: 59, bottom: 21 });
+    await launch();
+    const padding = { left: 0, bottom: 0 };
+    for (let view = screen.getByLabelText('Exports').parent; view; view = view.parent) {
+      const style = typeof view.type === 'string' && StyleSheet.flatten(view.props.style);
+      padding.left = Math.max(padding.left, style?.paddingLeft ?? 0);
+      padding.bottom += style?.paddingBottom ?? 0;
+    }
+    screen.unmount();
+    Dimensions.set({ window });
+    Object.assign(initialWindowMetrics.insets, insets);
+    // The header has a gutter of its own.
+    expect(padding).toEqual({ left: 20, bottom: 21 });
   });
 
   test('every tab of the Editor mounts', async () => {
@@ -102,7 +110,24 @@ describe('screens', () => {
   });
 });
 
+test('a canvas frees what it has replaced, but never the last four', async () => {
+  const shown = makeMutable(null);
+  renderHook(() => useDisposeReplaced(shown));
+  const freed = [];
+  for (let number = 0; number < 7; number++) {
+    shown.set({ dispose: () => freed.push(number) });
+    await act(() => jest.advanceTimersByTimeAsync(20));
+  }
+  expect(freed).toEqual([0, 1, 2]);
+});
+
 describe('controls', () => {
+  test('the view that a sheet covers is never flattened, so opening one moves nothing', () => {
+    render(<ControlProviders />);
+    const coverable = screen.UNSAFE_root.find(({ type, props }) => type === 'View' && props.importantForAccessibility);
+    expect(coverable.props).toMatchObject({ importantForAccessibility: 'auto', collapsable: false });
+  });
+
   test('class names give phones the bundled fonts, a 16-point rem and the chosen theme', async () => {
     render(
       <ControlProviders>
