@@ -51,7 +51,11 @@ const COLOR_FIELDS: Field<'color' | 'colorSpeed' | 'opacity'>[] = [
 function partAt(base: string, owner: string) {
   const one = (key: string, label: string, value: number, limits: Range = LIMITS.number, whole = false): Bindable => ({
     path: `${base}.${key}`,
-    ...{ owner, label, value, limits, whole },
+    owner,
+    label,
+    value,
+    limits,
+    whole,
   });
   return {
     one,

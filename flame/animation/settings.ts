@@ -15,10 +15,9 @@ import {
 import { bindingProblem } from './bindings';
 import { PLAIN_LOOP } from './loop';
 
-export const SHAPES = ['square', 'portrait', 'landscape'] as const;
 export const RESOLUTIONS = [360, 720, 1080] as const;
 
-export type Shape = (typeof SHAPES)[number];
+export type Shape = 'square' | 'portrait' | 'landscape';
 
 /** A resolution is the shorter side. */
 export function presetSize(shape: Shape, resolution: number): Size {

@@ -41,9 +41,10 @@ export class Player {
   /** Draws into this cache until the returned function is called. */
   draw(cache: FrameCache): () => void {
     const leaving = new AbortController();
+    const rateChange = cache.animation.fps / (this.cache ?? cache).animation.fps;
     this.cache = cache;
     this.state.setState({ error: undefined, ...cache.coverage() });
-    this.show(this.state.getState().frame);
+    this.show(Math.round(this.state.getState().frame * rateChange));
     void this.feed(cache, leaving.signal);
     return () => {
       leaving.abort();
