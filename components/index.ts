@@ -7,7 +7,7 @@ export { Touchable } from './controls/touchable';
 export { ColorPicker, ColorRow } from './fields/color-picker';
 export { Input } from './fields/input';
 export { NumberField } from './fields/number-field';
-export { formatNumber } from './fields/number-text';
+export { counted, formatNumber } from './fields/number-text';
 export { Slider } from './fields/slider';
 export { matchesSearch, SearchField } from './fields/text-field';
 export { GradientBar } from './gradient-bar';

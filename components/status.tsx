@@ -1,6 +1,7 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { clamp, LIMITS } from '@/flame/schema';
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
 
@@ -8,7 +9,7 @@ const FILLS = { success: 'bg-success', warning: 'bg-warning', danger: 'bg-danger
 
 export type StatusTone = keyof typeof FILLS;
 
-const toPercent = (share: number): number => Math.floor(100 * Math.min(1, Math.max(0, share)));
+const toPercent = (share: number): number => Math.floor(100 * clamp(share, LIMITS.unit));
 
 interface StatusPillProps {
   label: string;

@@ -1,15 +1,20 @@
 import { useEffect, useState } from 'react';
 import { files } from '@/services/files';
 
-/** An address for a file in the app's files area: undefined while it is looked up, and null if it is missing. */
-export function useFileUri(path: string | undefined): string | null | undefined {
-  const [found, setFound] = useState<{ path: string; uri: string | null }>();
+/** What `look` finds for a file in the app's files area: undefined while it looks, and null if the file is missing. */
+export function useFile<Found>(
+  path: string | undefined,
+  look: (path: string) => Promise<Found | undefined>,
+): Found | null | undefined {
+  const [last, setLast] = useState<{ path: string; found: Found | null }>();
   useEffect(() => {
     if (!path) return;
     let wanted = true;
-    const show = (uri?: string): void => void (wanted && setFound({ path, uri: uri ?? null }));
-    files.uri(path).then(show, () => show());
+    const show = (found?: Found): void => void (wanted && setLast({ path, found: found ?? null }));
+    look(path).then(show, () => show());
     return () => void (wanted = false);
-  }, [path]);
-  return found?.path === path ? found?.uri : undefined;
+  }, [path, look]);
+  return last?.path === path ? last?.found : undefined;
 }
+
+export const useFileUri = (path: string | undefined): string | null | undefined => useFile(path, files.uri);

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { BREAKPOINTS } from '@/constants/theme';
+import { clamp } from '@/flame/schema';
 
 export interface Layout {
   width: number;
@@ -22,7 +23,7 @@ export function useLayout(): Layout {
     wide,
     // A phone on its side has no height to spare for a sheet either.
     split: width > height && width >= 600,
-    panelWidth: Math.min(480, Math.max(360, width * 0.35)),
+    panelWidth: clamp(width * 0.35, { min: 360, max: 480 }),
     columns: width >= BREAKPOINTS.desktop ? 4 : wide ? 3 : 2,
   };
 }

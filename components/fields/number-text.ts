@@ -24,3 +24,6 @@ export function formatNumber(value: number): string {
 /** The nearest multiple of `step`, without binary noise such as 0.30000000000000004. */
 export const roundToStep = (value: number, step: number): number =>
   Number((Math.round(value / step) * step).toPrecision(12));
+
+/** "1 layer", "3 layers". */
+export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;

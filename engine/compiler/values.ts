@@ -7,7 +7,7 @@ export interface Fields {
   [key: string]: Value;
 }
 
-export const isFields = (value: Value): value is Fields => typeof value === 'object' && !(value instanceof Operand);
+const isFields = (value: Value): value is Fields => typeof value === 'object' && !(value instanceof Operand);
 
 const FOLDS: Record<string, (a: number, b: number) => number | boolean> = {
   '+': (a, b) => a + b,
@@ -30,7 +30,7 @@ const FOLDS: Record<string, (a: number, b: number) => number | boolean> = {
   '!==': (a, b) => a !== b,
 };
 export const COMPARISONS = ['<', '<=', '>', '>=', '===', '!=='];
-export const SHIFTS = ['<<', '>>', '>>>'];
+const SHIFTS = ['<<', '>>', '>>>'];
 
 /** JavaScript's operators over values: constants fold, and everything else becomes an operation in the routine. */
 export class Arithmetic {

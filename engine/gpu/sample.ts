@@ -1,3 +1,4 @@
+import { clamp } from '@/flame/schema';
 import { seededRandom } from '@/flame/seeded-random';
 import { HIT_UNIT } from '../kernels/layout';
 import type { GpuDevice, GpuRun } from '../protocol';
@@ -45,7 +46,7 @@ function planRuns({ walks, inking, tiling }: Subject, sampling: Sampling, device
   const fewestRuns = Math.max(sampling.samples / WALKERS.max / LIFE.max, devices > 1 ? RUNS_PER_DEVICE * devices : 1);
   const runsEach = Math.ceil(fewestRuns / walks.length);
   const samples = sampling.samples / walks.length / runsEach;
-  const walkers = Math.min(WALKERS.max, Math.max(WALKERS.min, Math.round(samples / LIFE.min)));
+  const walkers = clamp(Math.round(samples / LIFE.min), WALKERS);
   return walks.flatMap((walk) => {
     const run = { shader, table: asBytes(tableOf(walk, inking, tiling)), walkers, samples, largestBatch };
     return Array.from({ length: runsEach }, () => ({ ...run, seed: random.seed() >>> 8 }));

@@ -42,12 +42,12 @@ export const NUMBERS = { amount: 0, affine: 4, params: 28 };
 export const MATRIX_MAP_INDEX = { flatMatrix: 0, spatialMatrix: 1, beginSum: 2 };
 export const FIRST_VARIATION_INDEX = 3;
 /** Interpolation can hold both sides' variations, so there is room for several times the document's limit. */
-export const MAX_MAPS = 64 * (LIMITS.transforms.max + 1);
+const MAX_MAPS = 64 * (LIMITS.transforms.max + 1);
 
 /** Hits for one tile of the histogram. A hit is its bin within the tile, above COLOR_BITS of colour table index. */
 export const PAGE = { tile: 0, length: 4, next: 8, hits: 16, size: 2048 };
 export const COLOR_BITS = 15;
-export const MAX_TILES = 1024;
+const MAX_TILES = 1024;
 export const MAX_WORKERS = 64;
 
 export const BIN_BYTES = 16;

@@ -1,3 +1,4 @@
+import { clamp } from '@/flame/schema';
 import { MAX_WORKERS } from '../kernels/layout';
 import type { KernelCode } from '../machine';
 import type { Platform } from '../platform';
@@ -18,7 +19,7 @@ export class PoolKeeper {
   }
 
   setThreads(threads: number): void {
-    const count = Math.min(Math.max(1, Math.round(threads)), MAX_WORKERS);
+    const count = clamp(Math.round(threads), { min: 1, max: MAX_WORKERS });
     if (count !== this.threads) this.retire();
     this.threads = count;
   }

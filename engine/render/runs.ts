@@ -1,3 +1,4 @@
+import { clamp } from '@/flame/schema';
 import { MAX_RECORDS } from '../kernels/layout';
 
 /** Gives walkers a life of about 8,000 steps, near flam3's 10,000. */
@@ -13,7 +14,7 @@ export interface RunSize {
 }
 
 export function sizeOfRun(samples: number): RunSize {
-  const records = Math.min(MAX_RECORDS, Math.max(MIN_RECORDS, Math.round(samples / 4 / SHORTEST_LIFE)));
+  const records = clamp(Math.round(samples / 4 / SHORTEST_LIFE), { min: MIN_RECORDS, max: MAX_RECORDS });
   return { records, steps: Math.ceil(samples / 4 / records) };
 }
 

@@ -3,7 +3,7 @@ import { SCRIPT_LIMITS, type ScriptFailure } from '../protocol/script';
 export const SCRIPT_FILE = 'script.js';
 
 export const OUT_OF_TIME: ScriptFailure = { message: `The script was stopped after ${SCRIPT_LIMITS.seconds} seconds.` };
-export const OUT_OF_MEMORY: ScriptFailure = {
+const OUT_OF_MEMORY: ScriptFailure = {
   message: `The script was stopped for using more than ${SCRIPT_LIMITS.megabytes} MB of memory.`,
 };
 export const TOO_DEEP = 'Calls or brackets are nested too deeply.';

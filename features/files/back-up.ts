@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { showNotice } from '@/components';
+import { counted, showNotice } from '@/components';
 import { checkSpace } from '@/features/jobs/queue';
 import { audioPaths, MANIFEST, MANIFEST_NAME, RECORD_KINDS, recordName } from '@/flame/formats/backup/layout';
 import type { Library } from '@/flame/formats/backup/layout';
@@ -8,7 +8,7 @@ import { Refusal } from '@/flame/refusal';
 import { CACHE_FOLDER, files, type FileWriter } from '@/services/files';
 import { describeLibrary, wholeLibrary } from './collections';
 import { withProgress, type Progress } from './components/progress-dialog';
-import { counted, inBatches, naming } from './content';
+import { inBatches, naming } from './content';
 import { breathe, copyBytes, writeWhole } from './copy-bytes';
 import { handOver } from './hand-over';
 

@@ -1,8 +1,8 @@
+import { counted } from '@/components';
 import { animations } from '@/features/animate/store';
 import { fractals } from '@/features/library/store';
 import { scripts } from '@/features/script/scripts';
 import { RECORD_KINDS, type Library } from '@/flame/formats/backup/layout';
-import { counted } from './content';
 
 export const COLLECTIONS = { fractals, scripts, animations };
 

@@ -17,8 +17,6 @@ export async function naming<Result>(failure: string, work: () => Promise<Result
   }
 }
 
-export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 /** Few enough records that handling them never stalls the screen. */
 const BATCH = 16;
 

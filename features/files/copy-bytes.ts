@@ -1,12 +1,13 @@
 import { Cancelled } from '@/engine/protocol';
 import type { FileSource } from '@/flame/formats/file-source';
 import { files, type FileWriter } from '@/services/files';
+import { letScreenDraw } from '@/services/foreground';
 
 const PIECE_BYTES = 2 ** 20;
 
-/** Lets the screen draw and take a tap on Cancel. On a phone, file calls finish without ever yielding. */
+/** Lets the screen draw and take a tap on Cancel. */
 export async function breathe(signal: AbortSignal): Promise<void> {
-  await new Promise((resume) => setTimeout(resume));
+  await letScreenDraw();
   if (signal.aborted) throw new Cancelled();
 }
 

@@ -1,6 +1,6 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { showSuccess, type MenuAction } from '@/components';
+import { counted, showSuccess, type MenuAction } from '@/components';
 import type { Content } from '@/engine/protocol';
 import { openEditor } from '@/features/library/open-editor';
 import { addFractals, fractals } from '@/features/library/store';
@@ -11,7 +11,7 @@ import { pickFile } from '@/services/picker';
 import { chooseFromPack } from './components/pack-sheet';
 import { withProgress, type Progress } from './components/progress-dialog';
 import { showReport, type ReportSection } from './components/report-sheet';
-import { contentOf, counted, inBatches, naming } from './content';
+import { contentOf, inBatches, naming } from './content';
 import { openPack, type Pack } from './pack';
 
 interface Outcome {

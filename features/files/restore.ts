@@ -1,7 +1,6 @@
-import { showSuccess } from '@/components';
-import { audioFolderOf } from '@/features/animate/audio-files';
+import { counted, showSuccess } from '@/components';
+import { newAudioPath } from '@/features/animate/audio-files';
 import { checkSpace } from '@/features/jobs/queue';
-import { newId } from '@/flame/defaults';
 import type { BackupRecords } from '@/flame/formats';
 import { audioPaths, kindOfEntry, MANIFEST_NAME, RECORD_KINDS } from '@/flame/formats/backup/layout';
 import { planRestore, type RestorePlan } from '@/flame/formats/backup/plan-restore';
@@ -15,7 +14,7 @@ import { pickFile } from '@/services/picker';
 import { COLLECTIONS, describeLibrary, wholeLibrary } from './collections';
 import { withProgress, type Progress } from './components/progress-dialog';
 import { showReport } from './components/report-sheet';
-import { counted, inBatches, naming } from './content';
+import { inBatches, naming } from './content';
 import { copyBytes, writeWhole } from './copy-bytes';
 
 type Entries = Map<string, FileSource>;
@@ -41,9 +40,7 @@ async function withRestoredAudio(plan: RestorePlan, entries: Entries, progress: 
   const copies = new Map<string, { path: string; entry: FileSource }>();
   function copyOf(name: string, animationId: string): string | undefined {
     const entry = entries.get(name);
-    // A phone's player goes by the extension.
-    const path = `${audioFolderOf(animationId)}/${newId()}${/\.\w{1,5}$/.exec(name)?.[0] ?? ''}`;
-    if (entry && !copies.has(name)) copies.set(name, { path, entry });
+    if (entry && !copies.has(name)) copies.set(name, { path: newAudioPath(animationId, name), entry });
     return copies.get(name)?.path;
   }
   const problems = [...plan.problems];

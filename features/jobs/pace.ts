@@ -1,20 +1,8 @@
-import { isInForeground, onActiveChange } from '@/services/foreground';
+import { isInForeground, onActiveChange, untilReturn } from '@/services/foreground';
 import type { Progress } from './store';
 
 /** The rate over a shorter time than this is mostly start-up. */
 const SETTLING_MS = 1000;
-
-function untilForeground(signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    const stopListening = onActiveChange((active) => active && end());
-    function end(): void {
-      stopListening();
-      signal.removeEventListener('abort', end);
-      resolve();
-    }
-    signal.addEventListener('abort', end);
-  });
-}
 
 /** Follows one try at a job: works out the time left, and holds the job while the app is in the background. */
 export function startPace(signal: AbortSignal, show: (progress: Progress) => void) {
@@ -29,7 +17,7 @@ export function startPace(signal: AbortSignal, show: (progress: Progress) => voi
   async function report(share: number): Promise<void> {
     if (!isInForeground() && !signal.aborted) {
       show({ share, paused: true });
-      await untilForeground(signal);
+      await untilReturn(signal);
     }
     const time = Date.now();
     if (!since || since.share === 0) since = { time, share };

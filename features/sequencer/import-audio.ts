@@ -1,7 +1,6 @@
-import { audioFolderOf } from '@/features/animate/audio-files';
+import { newAudioPath } from '@/features/animate/audio-files';
 import { changeAnimation } from '@/features/animate/store';
 import { changed } from '@/flame/animation';
-import { newId } from '@/flame/defaults';
 import { engine } from '@/services/engine';
 import { files } from '@/services/files';
 import type { PickedFile } from '@/services/picker';
@@ -24,9 +23,8 @@ export async function importAudio(id: string, file: PickedFile, onProgress: (sha
       },
     },
   );
-  const base = `${audioFolderOf(id)}/${newId()}`;
-  // A phone's player goes by the extension.
-  const [uri, envelopeUri] = [base + (file.name.match(/\.\w{1,5}$/)?.[0] ?? ''), `${base}-envelope`];
+  const uri = newAudioPath(id, file.name);
+  const envelopeUri = `${uri}-envelope`;
   try {
     await file.keep(uri);
     await files.write(envelopeUri, loudness);

@@ -4,9 +4,6 @@ export const durationOf = ({ clips }: Animation): number => clipEnd(clips[clips.
 
 export const frameCount = (animation: Animation): number => Math.round(durationOf(animation) * animation.fps);
 
-/** Whether its last frame leads into its first. */
-export const repeats = ({ motion }: Animation): boolean => motion !== 'morph';
-
 export const framesOfClip = (clip: Clip, fps: number): Range => ({
   min: Math.round(clip.start * fps),
   max: Math.round(clipEnd(clip) * fps) - 1,

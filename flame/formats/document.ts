@@ -13,7 +13,7 @@ function portable(fractal: Fractal): Fractal {
   return withoutThumbnails(embedSubFlames(fractal, () => undefined));
 }
 
-export function withoutThumbnails(fractal: Fractal): Fractal {
+function withoutThumbnails(fractal: Fractal): Fractal {
   const layers = fractal.layers.map((layer) => {
     const ref = layer.subFlameRef;
     return ref?.embedded ? { ...layer, subFlameRef: { ...ref, embedded: withoutThumbnails(ref.embedded) } } : layer;

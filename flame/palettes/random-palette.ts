@@ -1,4 +1,4 @@
-import type { Palette } from '../schema';
+import { clamp, type Palette } from '../schema';
 import type { Random } from '../seeded-random';
 import { evenPalette } from './named';
 import { oklchColor, purestLightness } from './oklch';
@@ -18,7 +18,7 @@ function turnTowards(hue: number, target: number, degrees: number): number {
 function family(hue: number, random: Random): string[] {
   const drift = random.between(20, 40);
   const saturation = random.between(0.85, 1);
-  const pure = Math.min(0.84, Math.max(0.6, purestLightness(hue)));
+  const pure = clamp(purestLightness(hue), { min: 0.6, max: 0.84 });
   return [
     oklchColor(pure - random.between(0.14, 0.22), saturation, turnTowards(hue, SHADOW_HUE, drift)),
     oklchColor(pure, saturation, hue),

@@ -27,7 +27,7 @@ export const ANIMATION_LIMITS = {
 } as const satisfies Record<string, Range>;
 
 /** Times are sums of decimals, so they are compared to this many seconds. */
-export const TIME_TOLERANCE = 1e-6;
+const TIME_TOLERANCE = 1e-6;
 
 const seconds = z.number().min(0).max(LIMITS.sequenceSeconds.max);
 const sideField = wholeWithin(ANIMATION_LIMITS.side).multipleOf(2);

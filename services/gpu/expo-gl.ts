@@ -1,19 +1,12 @@
 import { GLView } from 'expo-gl';
 import { AppState } from 'react-native';
 import { GlDevice, obey } from '@/engine/gpu/device';
-import { onActiveChange } from '../foreground';
+import { untilReturn } from '../foreground';
 import type { LentGpu } from './session';
 
 /** iOS runs no GL for an inactive app, so a blocking call would hang this thread until it came back. */
 async function untilActive(): Promise<void> {
-  if (AppState.currentState !== 'inactive' && AppState.currentState !== 'background') return;
-  await new Promise<void>((resolve) => {
-    const stop = onActiveChange((active) => {
-      if (!active) return;
-      stop();
-      resolve();
-    });
-  });
+  if (AppState.currentState === 'inactive' || AppState.currentState === 'background') await untilReturn();
 }
 
 /** A new headless context, or undefined where there is none to be had. */

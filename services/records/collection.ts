@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { letScreenDraw } from '../foreground';
 import { openArchive, type Kind, type Listing } from './archive';
 import { reportFailure } from './reports';
 import { openShelf } from './shelf';
@@ -26,8 +27,6 @@ const withEntries = <Value>(map: ReadonlyMap<string, Value>, entries: [string, V
 
 const withRecords = <Record extends StoredRecord>(map: ReadonlyMap<string, Record>, records: Record[]) =>
   records.reduce((copy, record) => copy.set(record.id, record), new Map(map));
-
-const letScreenDraw = (): Promise<void> => new Promise((resume) => setTimeout(resume));
 
 function without<Value>(map: ReadonlyMap<string, Value>, ids: string[]): ReadonlyMap<string, Value> {
   const copy = new Map(map);
@@ -107,7 +106,7 @@ export function openCollection<Record extends StoredRecord>({ folder, ...kind }:
     return inTurn(async () => {
       let saved = true;
       for (const [index, id] of [...getState().pending.keys()].entries()) {
-        // A phone writes synchronously, and an import may bring thousands.
+        // An import may bring thousands.
         if (index > 0 && index % BATCH === 0) await letScreenDraw();
         saved = (await write(id, quiet)) && saved;
       }

@@ -2,7 +2,7 @@ import { onActiveChange } from '../foreground';
 import { openCollection, type Collection } from './collection';
 import type { StoredRecord } from './types';
 
-export type { Collection, SaveStatus } from './collection';
+export type { SaveStatus } from './collection';
 export { dismissFinding, useRecordReports, writeFailureReason } from './reports';
 
 const collections: Pick<Collection<StoredRecord>, 'flush' | 'refresh'>[] = [];

@@ -2,8 +2,9 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { samplePalette } from '@/flame/color';
 import { paletteNamed } from '@/flame/palettes';
+import { difference } from '../support/video';
 import { button, chooseFromMenu, downloadOf, expect, openLibrary, openTab, setNumber, test } from './support';
-import { cellsOf, choose, difference } from './support/preview';
+import { cellsOf, choose } from './support/preview';
 
 test.use({ viewport: { width: 360, height: 640 } });
 

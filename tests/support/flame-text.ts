@@ -7,7 +7,7 @@ export const RAMP_PALETTE = `<palette count="256" format="RGB">\n${RAMP.replace(
 export const xform = (attributes = 'linear="1"', coefs = '0.5 0 0 0.5 0 0') =>
   `<xform weight="1" ${attributes} coefs="${coefs}"/>`;
 
-export const SIERPINSKI = [
+const SIERPINSKI = [
   xform('color="0" linear="1"', '0.5 0 0 0.5 -0.5 0.5'),
   xform('color="0.5" linear="1"', '0.5 0 0 0.5 0.5 0.5'),
   xform('color="1" linear="1"', '0.5 0 0 0.5 0 -0.5'),

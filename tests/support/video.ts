@@ -86,7 +86,7 @@ export function smallAnimation(fractal, seconds, fields = {}) {
 }
 
 /** The app's files area, on a real disk: paths are used as they are. */
-export const diskFiles = {
+const diskFiles = {
   async open(path) {
     const file = openSync(path, 'w');
     let open = true;

@@ -16,7 +16,7 @@ const PLAIN_FIELDS = transformSchema.pick({
   rotates: true,
 });
 
-export const matrixSchema = z
+const matrixSchema = z
   .array(numberField)
   .refine(({ length }) => length === 6 || length === 12, 'needs 6 or 12 numbers');
 

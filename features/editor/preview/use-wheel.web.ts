@@ -1,5 +1,6 @@
 import { useEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { clamp } from '@/flame/schema';
 import type { ViewDriver } from './view-driver';
 import { NO_MOVE, pivoted } from './view-matrix';
 
@@ -22,7 +23,7 @@ export function useWheel(surface: RefObject<View | null>, driver: ViewDriver): v
       event.preventDefault();
       const { left, top } = element.getBoundingClientRect();
       const pixels = event.deltaY * (event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : PIXELS_PER_LINE);
-      const step = Math.max(-0.4, Math.min(0.4, -pixels / (event.ctrlKey ? 100 : 500)));
+      const step = clamp(-pixels / (event.ctrlKey ? 100 : 500), { min: -0.4, max: 0.4 });
       if (move === NO_MOVE) driver.begin();
       move = pivoted(move, [event.clientX - left, event.clientY - top], Math.exp(step), 0);
       driver.update(move);

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { attempt, Button, Card, prompt, SegmentedControl, Sheet, showSuccess, Text } from '@/components';
 import type { Note } from '@/flame/formats';
 import { clipboard } from '@/services/clipboard';
-import { files } from '@/services/files';
-import { outboxPath } from '@/services/share-content';
+import { CACHE_FOLDER, files } from '@/services/files';
+import { fileNameFor } from '@/services/files/media-type';
 import { sharing } from '@/services/sharing';
 import { handOver } from '../hand-over';
 import { NoteList } from './note-list';
@@ -16,6 +16,9 @@ export type ExportFormat = 'flame' | 'json';
 
 /** The text of each format, or why there is none. */
 export type ExportTexts = Record<ExportFormat, { text?: string; report: Note[] }>;
+
+/** Where a file waits while it is handed out of the app. */
+const OUTBOX = `${CACHE_FOLDER}/outbox`;
 
 const FORMATS = [
   { value: 'flame', label: '.flame' },
@@ -42,7 +45,7 @@ function ExportSheet({ name, texts, open, onClose }: ExportSheetProps) {
     onPress: () => attempt(() => send(text ?? '').then(onClose)),
   });
   async function save(content: string): Promise<void> {
-    const path = outboxPath(name, format);
+    const path = `${OUTBOX}/${fileNameFor(name, format)}`;
     await files.write(path, content);
     await handOver(path);
   }

@@ -2,8 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Badge, Button, Icon, PictureTile, prompt, ScrollingGrid, Sheet, showError } from '@/components';
-import { counted } from '../content';
+import { Badge, Button, counted, Icon, PictureTile, prompt, ScrollingGrid, Sheet, showError } from '@/components';
 import type { Pack } from '../pack';
 import { usePackPreview } from '../use-pack-preview';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Card, prompt, Sheet, Switch } from '@/components';
+import { Button, Card, counted, prompt, Sheet, Switch } from '@/components';
 import { View } from 'react-native';
 import type { Fractal } from '@/flame/schema';
 import { describeLayer } from '../describe-layer';
@@ -33,7 +33,7 @@ function LayerChooser({ source, open, answer }: LayerChooserProps) {
       <Button
         size="bar"
         variant="primary"
-        label={`Copy ${ids.length} ${ids.length === 1 ? 'layer' : 'layers'}`}
+        label={`Copy ${counted(ids.length, 'layer')}`}
         disabled={ids.length === 0}
         onPress={() => answer(ids)}
       />

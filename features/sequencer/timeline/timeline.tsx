@@ -11,7 +11,7 @@ import type { Player } from '@/features/animate/preview/player';
 import { usePlayhead } from '@/features/animate/preview/transport';
 import { changeAnimation, existingAnimation } from '@/features/animate/store';
 import { addClip, durationOf } from '@/flame/animation';
-import type { Animation, Clip } from '@/flame/schema';
+import { clamp, type Animation, type Clip } from '@/flame/schema';
 import { useColors } from '@/hooks/use-theme';
 import { ClipBlock } from './clip-block';
 import { Ruler } from './ruler';
@@ -44,7 +44,7 @@ export function Timeline({ animation, player, selected, editable, onSelect }: Ti
 
   const zoomAtPlayhead = (factor: number): void => {
     const { start, pointsPerSecond } = viewport.get();
-    zoomBy(factor, Math.min(width, Math.max(0, (playhead.get() / fps - start) * pointsPerSecond)));
+    zoomBy(factor, clamp((playhead.get() / fps - start) * pointsPerSecond, { min: 0, max: width }));
   };
 
   async function add(): Promise<void> {

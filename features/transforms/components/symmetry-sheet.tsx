@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Card, prompt, Sheet, Slider, Switch } from '@/components';
+import { Button, Card, counted, prompt, Sheet, Slider, Switch } from '@/components';
 import type { Symmetry } from '@/flame/edits';
 import { LIMITS } from '@/flame/schema';
 
@@ -24,7 +24,7 @@ function SymmetrySheet({ open, answer }: { open: boolean; answer(symmetry?: Symm
       <Button
         size="bar"
         variant="primary"
-        label={`Add ${count} ${count === 1 ? 'transform' : 'transforms'}`}
+        label={`Add ${counted(count, 'transform')}`}
         disabled={count === 0}
         onPress={() => answer({ folds, mirror })}
       />

@@ -1,20 +1,18 @@
 /** What a flame does with z, which older programs treat differently from this app. */
 import { newVariation } from '../../defaults';
+import { allTransforms } from '../../edits/transforms';
 import { toFlat, toSpatial, type Matrix } from '../../matrix';
-import { clamp, LIMITS, type Layer, type Transform, type Variation } from '../../schema';
+import { clamp, LIMITS, type Layer, type Variation } from '../../schema';
 import { variationNamed } from '../../variations';
-
-export const withFinal = ({ transforms, finalTransform }: Layer): Transform[] =>
-  finalTransform ? [...transforms, finalTransform] : transforms;
 
 export const isFlatMatrix = (matrix: Matrix): boolean =>
   toSpatial(toFlat(matrix)).every((value, index) => value === toSpatial(matrix)[index]);
 
 export const hasFlatMatrices = (layer: Layer): boolean =>
-  withFinal(layer).every(({ affine, post }) => isFlatMatrix(affine) && (!post || isFlatMatrix(post)));
+  allTransforms(layer).every(({ affine, post }) => isFlatMatrix(affine) && (!post || isFlatMatrix(post)));
 
 export const readsDepth = (layer: Layer): boolean =>
-  withFinal(layer).some(({ variations }) => variations.some(({ name }) => variationNamed(name).readsDepth));
+  allTransforms(layer).some(({ variations }) => variations.some(({ name }) => variationNamed(name).readsDepth));
 
 function isFlatVariation({ name, params }: Variation): boolean {
   const affine = { a: 1, b: 0, c: 0, d: 0, e: 1, f: 0 };

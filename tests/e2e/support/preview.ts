@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
+import { difference } from '../../support/video';
 
 export const preview = (page: Page) => page.getByRole('img', { name: 'Preview' });
 
@@ -42,9 +43,6 @@ export function cellsOf(png: Buffer, cells = 16): number[] {
     });
   });
 }
-
-export const difference = (a: number[], b: number[]) =>
-  a.reduce((sum, value, index) => sum + Math.abs(value - b[index]), 0) / a.length;
 
 /** The export frame once the preview has finished refining, without the buttons that lie on it. */
 export async function shownCells(page: Page) {
