@@ -48,7 +48,8 @@ async function bundle(entry, options) {
 }
 const forNode = (entry) =>
   bundle(entry, { platform: 'node', target: 'node20', minify: true, mainFields: ['module', 'main'] });
-const forWeb = (entry, options) => bundle(entry, { target: ['safari16.4', 'chrome94'], minify: true, ...options });
+// Jobs are cancelled through AbortSignal's throwIfAborted, which came to Chrome and Android's WebView in version 100.
+const forWeb = (entry, options) => bundle(entry, { target: ['safari16.4', 'chrome100'], minify: true, ...options });
 
 async function buildKernels() {
   write(inBuild('compiler.mjs'), await bundle('engine/compiler/index.ts', { format: 'esm' }));

@@ -25,7 +25,7 @@ export function webPlatform(sources: EngineSources, carriesBytes: boolean): Plat
       return { ...portOf(worker as MessageTarget), terminate: () => worker.terminate() };
     },
     async compileWasmKernels() {
-      // Lockdown Mode removes WebAssembly, and Android WebViews before 91 lack its SIMD.
+      // Lockdown Mode removes WebAssembly, and a processor without SSE4.1 lacks its SIMD.
       if (typeof WebAssembly === 'undefined' || !WebAssembly.validate(toByteArray(SIMD_PROBE) as BufferSource))
         return null;
       return WebAssembly.compile(toByteArray(sources.wasmKernels) as BufferSource);
