@@ -1,6 +1,3 @@
-import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
-import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
-import Square from 'lucide-react-native/icons/square';
 import { Card, ColorRow, SegmentedControl, Slider, Text, type Option } from '@/components';
 import { DeviceChoice } from '@/features/gpu';
 import { hasTransparency, presetSize, resolutionOf, RESOLUTIONS, shapeOf, type Shape } from '@/flame/animation';
@@ -8,9 +5,9 @@ import { FRAME_RATES, LIMITS, type Animation } from '@/flame/schema';
 import { setFields } from '../store';
 
 const SHAPE_OPTIONS: Option<Shape>[] = [
-  { value: 'square', label: 'Square', icon: Square },
-  { value: 'portrait', label: 'Portrait', icon: RectangleVertical },
-  { value: 'landscape', label: 'Landscape', icon: RectangleHorizontal },
+  { value: 'square', label: 'Square' },
+  { value: 'portrait', label: 'Portrait' },
+  { value: 'landscape', label: 'Landscape' },
 ];
 const RESOLUTION_OPTIONS: Option<number>[] = RESOLUTIONS.map((value) => ({ value, label: `${value}p` }));
 const RATE_OPTIONS = FRAME_RATES.map((value) => ({ value, label: `${value} fps` }));
