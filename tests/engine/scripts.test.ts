@@ -161,6 +161,16 @@ describe('bundled scripts', () => {
     subjects = [blankFractal(), ...styled.map(({ fractal }) => fractal)];
   });
 
+  test('Kaleidoscope mirrors every layer, after what its final transform already does', async () => {
+    const { source } = BUNDLED_SCRIPTS.find(({ name }) => name === 'Kaleidoscope');
+    const twoLayers = await modify('layer.duplicate().setFinal({ variations: { spherical: 1 } });');
+    const { layers } = await modify(source, { fractal: twoLayers });
+    expect(layers.map(({ finalTransform }) => finalTransform.variations.map(({ name }) => name))).toEqual([
+      ['linear', 'juliascope'],
+      ['spherical', 'juliascope'],
+    ]);
+  });
+
   test.each([...BUNDLED_SCRIPTS, ...starters])(
     '$name gives a valid picture for several seeds',
     async ({ kind, source }) => {

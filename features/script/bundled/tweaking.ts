@@ -17,18 +17,27 @@ for (const each of fractal.layers) {
 }
 `,
 
-  Kaleidoscope: `// "layer" is the one selected in the
-// Editor. A final juliascope mirrors
-// it into wedges.
+  Kaleidoscope: `// Mirrors every layer into wedges,
+// with a juliascope at the end of its
+// final transform.
 const wedges = 2 * random.whole(2, 5);
+const turn = random.between(0, 360);
 
-layer
-  .setFinal({ variations: {} })
-  .setVariation('juliascope', 1, {
-    power: wedges,
-    dist: wedges * 0.6,
-  })
-  .rotate(random.between(0, 360));
+for (const each of fractal.layers) {
+  if (each.isSubFlame) continue;
+  const final =
+    each.final ??
+    each.setFinal().rotate(turn);
+  final.setVariation(
+    'juliascope',
+    1,
+    {
+      power: wedges,
+      dist: wedges * 0.6,
+    },
+    'post',
+  );
+}
 
 print(wedges, 'wedges');
 fractal.autoFrame();
@@ -64,9 +73,9 @@ for (const each of fractal.layers) {
 fractal.autoFrame();
 `,
 
-  Echoes: `// Smaller, turned copies of the
-// layer, each a little further round
-// the colour wheel.
+  Echoes: `// Smaller, turned copies of "layer",
+// the one selected in the Editor, each
+// further round the colour wheel.
 const turn = random.between(15, 60);
 let echo = layer;
 
