@@ -19,6 +19,15 @@ export async function openAnimation({ id, mode }: Animation): Promise<void> {
   push(mode === 'basic' ? 'Animate' : 'Sequencer', { animationId: id });
 }
 
+/** New animations as they were first recorded. An edit or an export replaces the record, which takes it out of here. */
+const untouched = new WeakSet<Animation>();
+
+/** Otherwise each look at a fractal in motion would leave a draft in the Library. */
+export async function discardIfUntouched(id: string): Promise<void> {
+  const animation = animations.get(id);
+  if (animation && untouched.has(animation)) await animations.remove(id);
+}
+
 /** Goes back to the animation that was made of this fractal as it now is, or else starts one. */
 export async function animateFractal(fractal: Fractal): Promise<void> {
   await animations.load();
@@ -29,7 +38,10 @@ export async function animateFractal(fractal: Fractal): Promise<void> {
     clips[0].keyframes.some(({ fractalSnapshot }) => isSameArt(fractalSnapshot, snapshot));
   const known = animations.all().find(isOfIt);
   const animation = known ?? newAnimation(snapshot);
-  if (!known) animations.edit(animation);
+  if (!known) {
+    animations.edit(animation);
+    untouched.add(existingAnimation(animation.id));
+  }
   await openAnimation(animation);
 }
 

@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Button } from '@/components';
+import { attempt, Button } from '@/components';
 import type { ScreenProps } from '@/features/navigation/routes';
 import { openSequencer } from '@/features/sequencer/open-sequencer';
 import type { Animation } from '@/flame/schema';
+import { discardIfUntouched } from './actions';
 import { AnimatePanel } from './components/animate-panel';
 import { Gone, UndoButtons, Workspace } from './components/workspace';
 import { Stage } from './preview/stage';
@@ -39,6 +40,8 @@ function Animate({ animation }: { animation: Animation }) {
 }
 
 export function AnimateScreen({ route }: ScreenProps<'Animate'>) {
-  const animation = animations.useRecord(route.params.animationId);
+  const { animationId } = route.params;
+  const animation = animations.useRecord(animationId);
+  useEffect(() => () => void attempt(() => discardIfUntouched(animationId)), [animationId]);
   return animation ? <Animate key={animation.id} animation={animation} /> : <Gone title="Animate" />;
 }

@@ -63,6 +63,21 @@ test('a loop is set up from the Editor, exported as the preview shows it, watche
   await expect(button(page, 'Open Swirl')).toBeVisible();
 });
 
+test('an animation that was only looked at is not kept, and a changed one is', async ({ page }) => {
+  const savedCount = async () => (await savedAnimations(page)).length;
+  await app.openInEditor(page, swirl);
+  await button(page, 'Animate').tap();
+  await expect.poll(savedCount).toBe(1);
+  await button(page, 'Back').last().tap();
+  await expect.poll(savedCount).toBe(0);
+
+  await button(page, 'Animate').tap();
+  await setNumber(page, 'Duration', 2);
+  await button(page, 'Back').last().tap();
+  await button(page, 'Animate').tap();
+  await expect(app.numberField(page, 'Duration')).toHaveValue('2');
+});
+
 test('a morph takes its end from the Library and the Editor, and neither side alters the other', async ({ page }) => {
   const other = { ...setCamera(swirlingFractal(), { scale: 0.7, rotate: 40 }), name: 'Close-up' };
   await openAnimation(page, smallAnimation(swirl, 2), [swirl, other]);
