@@ -1,5 +1,5 @@
 import { documentChunk } from '@/flame/formats';
-import { PngWriter } from '../png/writer';
+import { PngWriter, PRINT_RESOLUTION } from '../png/writer';
 import {
   DEFAULT_MEMORY_BUDGET,
   type Emptiness,
@@ -45,7 +45,8 @@ export const stillJob =
       const writer = new PngWriter();
       const parts: (Emptiness | null)[] = [];
       try {
-        await write(writer.start(image, hasAlpha, request.embedDocument ? [documentChunk(fractal)] : []));
+        const document = request.embedDocument ? [documentChunk(fractal)] : [];
+        await write(writer.start(image, hasAlpha, [PRINT_RESOLUTION, ...document]));
         const rendering = { team, strips, signal, open, onSamples: progress.add };
         for await (const { pixels, emptiness } of drawStrips(image, rendering)) {
           for await (const band of encodeBands(team, pixels, width, hasAlpha)) {

@@ -11,6 +11,15 @@ const ADLER_MODULUS = 65521;
 
 const bigEndian = (value: number): number[] => [24, 16, 8, 0].map((shift) => (value >>> shift) & 255);
 
+const PIXELS_PER_METRE = bigEndian(Math.round(300 / 0.0254));
+const UNIT_IS_METRE = 1;
+
+/** Says 300 dots an inch. Without it, programs assume 72 or 96, and print an A4 picture three or four times too large. */
+export const PRINT_RESOLUTION = {
+  type: 'pHYs',
+  data: Uint8Array.from([...PIXELS_PER_METRE, ...PIXELS_PER_METRE, UNIT_IS_METRE]),
+};
+
 /** Frames bands, given from top to bottom, as one PNG file. */
 export class PngWriter {
   private sum = 1;

@@ -102,7 +102,10 @@ test('numbers are dragged, finely dragged, stepped and typed, and checked on com
   await expect(numberField(page, 'Gamma')).toHaveValue('2.6');
 
   await page.getByRole('radio', { name: 'A4 print' }).tap();
-  await expect(numberField(page, 'Height')).toHaveValue('3508');
+  await expect(width).toHaveValue('3508');
+  await button(page, 'Swap width and height').tap();
+  await page.getByRole('radio', { name: '4K' }).tap();
+  await expect(width).toHaveValue('2160');
 });
 
 test('a render goes on after leaving the Editor, is cancelled cleanly, and fails if the app is closed', async ({

@@ -29,6 +29,12 @@ test.each(['#102030', 'transparent'])('a PNG on %s decodes to the pixels that we
   expect(decoded.data.equals(image.pixels)).toBe(true);
 });
 
+test('a PNG prints at 300 dots an inch', async () => {
+  const png = await renderPng(engine, small);
+  const at = png.indexOf('pHYs') + 4;
+  expect([png.readUInt32BE(at), png.readUInt32BE(at + 4), png[at + 8]]).toEqual([11811, 11811, 1]);
+});
+
 test('the same seed gives the same bytes, however the workers are disturbed, and another seed does not', async () => {
   const fractal = withRender(small, { quality: 100 });
   const first = await renderPng(engine, fractal);

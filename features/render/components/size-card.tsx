@@ -13,7 +13,7 @@ const resize = ({ width, height }: Size): void => void applyEdit((fractal) => se
 
 export function SizeCard() {
   const size = useSession(({ fractal: { render } }) => ({ width: render.width, height: render.height }));
-  const presets = sizePresets();
+  const presets = sizePresets(size);
   return (
     <Card className="pt-1.5">
       <SegmentedControl
