@@ -65,7 +65,7 @@ function Breeder({ a, b, choose }: { a: Fractal; b: Fractal; choose(side: number
         <Slider label="From A to B" range={LIMITS.unit} limits={LIMITS.unit} value={mode.t} onCommit={setT} />
       )}
       {mode.kind === 'splice' && (
-        <View className="flex-row gap-2">
+        <View>
           {[a, b].map((parent, side) => (
             <LayerPicks
               key={side}

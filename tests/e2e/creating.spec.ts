@@ -147,3 +147,13 @@ test("the Library's Script button leads to the bundled scripts, and typing in on
   await expect(page.getByRole('heading', { name: 'Mine' })).toBeVisible();
   await expect(button(page, 'Undo')).toBeVisible();
 });
+
+test('splicing shows three layers of each parent whole on a phone', async ({ page }) => {
+  const parent = (id) => ({ ...fractalOf([swirlLayer(), swirlLayer(), swirlLayer()]), id, name: id });
+  await openInEditor(page, parent('first'), [parent('second')]);
+  await openTab(page, 'Breeder');
+  await radio(page, 'Splice').tap();
+  const picks = page.getByRole('group', { name: /^Layers of/ }).getByRole('checkbox');
+  await expect(picks).toHaveCount(6);
+  for (const pick of await picks.all()) await expect(pick).toBeInViewport({ ratio: 1 });
+});

@@ -11,7 +11,7 @@ interface LayerPicksProps {
 
 export function LayerPicks({ role, parent, isPicked, onToggle }: LayerPicksProps) {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="flex-1">
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
       <View role="group" aria-label={`Layers of ${role}`} className="flex-row items-center gap-2">
         <Text variant="caption" tone="muted" aria-hidden>
           {role.slice(-1)}
