@@ -31,7 +31,7 @@ async function copyFromLibrary(): Promise<void> {
 }
 
 async function placeSubFlame(): Promise<void> {
-  const source = await pickFractal({ title: 'Choose a sub-flame' });
+  const source = await pickFractal({ title: 'Choose a sub-flame', excludedId: currentSelection().fractal.id });
   if (source) applyEdit((fractal) => addSubFlame(fractal, source));
 }
 

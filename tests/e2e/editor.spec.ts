@@ -96,6 +96,7 @@ test('acceptance 6: dragging a vertex changes the matrix fields, and 2D has no m
 test('acceptance 8: a sub-flame that leads back to itself is refused', async ({ page }) => {
   await openInEditor(page, named('A'), [named('B')]);
   await chooseFromMenu(page, 'Add layer', 'Sub-flame');
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveAccessibleName('B');
   await choose(page, 'B');
   await openTab(page, 'Transforms');
   await button(page, 'Open the source').tap();

@@ -27,14 +27,14 @@ export function LayerCard({ id, selected, children }: { id: string; selected: bo
       aria-label={name}
       className={`rounded-xl border bg-tile ${selected && hasOthers ? 'border-primary' : 'border-transparent'}`}
     >
-      <View className="flex-row items-center pl-2 pr-1">
+      <View className="flex-row items-center pl-3 pr-1">
         <Row
           role="radio"
           aria-checked={selected}
           label={name}
           caption={describeLayer(layer)}
           leading={<SettledPicture id={id} />}
-          className="flex-1 py-1"
+          className="flex-1 py-2"
           onPress={() => selectLayer(id)}
         >
           {null}
