@@ -9,17 +9,27 @@ import { useEngineResult } from './use-engine-result';
 const examples = new Map<StyleId, string>();
 
 async function drawExample(style: StyleId, signal: AbortSignal): Promise<string> {
-  const kept = examples.get(style);
-  if (kept) return kept;
   const { fractal } = await engine.call('random', { seed: STYLE_IDS.indexOf(style), style }, { signal });
   const { uri } = await engine.call('thumbnail', { fractal, ...TILE_SIZE, quality: 30 }, { signal });
   examples.set(style, uri);
   return uri;
 }
 
+let previous: Promise<unknown> = Promise.resolve();
+
+/** One at a time, so that the first tiles fill at once. Drawn together, all would appear near the end. */
+async function exampleOf(style: StyleId, signal: AbortSignal): Promise<string> {
+  const kept = examples.get(style);
+  if (kept) return kept;
+  const draw = () => drawExample(style, signal);
+  const example = previous.then(draw, draw);
+  previous = example;
+  return example;
+}
+
 function StyleTile({ style, onPress }: { style: StyleId; onPress(): void }) {
   const { name, dimension } = STYLES[style];
-  const { result, busy } = useEngineResult(style, drawExample);
+  const { result, busy } = useEngineResult(style, exampleOf);
   return (
     <PictureTile label={name} caption={name} uri={result} busy={busy} onPress={onPress}>
       {dimension === '3D' && (

@@ -59,10 +59,11 @@ beforeEach(async () => {
 });
 afterEach(() => act(() => Promise.all([fractals.flush(), scripts.flush()])));
 
-test('the style picker lists the styles', async () => {
+test('the style picker lists the styles, and draws the first before it starts on the others', async () => {
   show(null);
   await act(async () => void createInChosenStyle());
   expect(await screen.findByRole('button', { name: 'Grand Julian' })).toBeOnTheScreen();
+  expect(call.mock.calls.filter(([method]) => method === 'random').map(([, { seed }]) => seed)).toEqual([0]);
   await press('button', 'Close');
 });
 
