@@ -107,6 +107,20 @@ test('acceptance 8: a sub-flame that leads back to itself is refused', async ({ 
   await expect(button(page, 'Undo')).toBeDisabled();
 });
 
+test("the preview steps back to a selected triangle's handles, only while they are out of reach", async ({ page }) => {
+  const fractal = named('Far');
+  fractal.layers[0].transforms[1].affine = [0.5, 0, 2, 0, 0.5, 0];
+  await openInEditor(page, fractal);
+  await openTab(page, 'Transforms');
+  const steppedBack = page.getByRole('switch', { name: 'Step back to all handles' });
+  await expect(steppedBack).not.toBeChecked();
+  await choose(page, /^Transform 2/);
+  await expect(steppedBack).toBeChecked();
+  await choose(page, /^Transform 1/);
+  await expect(steppedBack).not.toBeChecked();
+  await expect(button(page, 'Undo')).toBeDisabled();
+});
+
 test('pinching, twisting, panning and the wheel move the camera, each in one step', async ({ page }) => {
   await openInEditor(page, named('View'));
   await choose(page, 'View');

@@ -39,10 +39,21 @@ export function cameraAfter({ camera, viewport, frame }: Stage, move: ViewMove):
   return { ...moved, scale: clamp((moved.scale * shorterSide(viewport)) / shorterSide(frame), LIMITS.scale) };
 }
 
+/** The round buttons lie in the preview's top right corner. */
+const BUTTONS = { width: 56, height: 144 };
+const EDGE = 8;
+
+/** Whether a finger can take a handle at this screen point. */
+export function isInReach({ width, height }: Size, [x, y]: Point): boolean {
+  const rightMargin = y < BUTTONS.height ? BUTTONS.width : EDGE;
+  return x >= EDGE && x <= width - rightMargin && y >= EDGE && y <= height - EDGE;
+}
+
 /** The `shrink` at which these screen points, as they lie on an unshrunk stage, are all a thumb's width inside. */
 export function shrinkToReach({ width, height }: Size, points: readonly Point[]): number {
-  const fits = (offset: number, side: number): number => Math.max(8, side / 2 - 40) / Math.abs(offset - side / 2);
-  return Math.min(1, ...points.flatMap(([x, y]) => [fits(x, width), fits(y, height)]));
+  const fits = (offset: number, side: number, margin: number): number =>
+    Math.max(8, side / 2 - margin) / Math.abs(offset - side / 2);
+  return Math.min(1, ...points.flatMap(([x, y]) => [fits(x, width, BUTTONS.width + EDGE), fits(y, height, 40)]));
 }
 
 const MOST_PIXELS = 800_000;
