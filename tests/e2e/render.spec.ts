@@ -130,6 +130,22 @@ test('a render goes on after leaving the Editor, is cancelled cleanly, and fails
   expect(await storedFiles(page)).toEqual([]);
 });
 
+test('a second tab leaves a running render alone, also when its id starts with a dash', async ({ page, context }) => {
+  await openRenderTab(page, SLOW);
+  await page.evaluate(() => {
+    const DASH = 8; // Its place in nanoid's alphabet.
+    crypto.getRandomValues = (bytes) => bytes.fill(DASH);
+  });
+  await button(page, 'Render PNG').tap();
+  await expect.poll(() => savedRecords(page, 'jobs')).toMatchObject([{ id: '-'.repeat(12), state: 'running' }]);
+
+  const other = await context.newPage();
+  await other.goto('/');
+  await expect(button(other, 'Open Gasket')).toBeVisible();
+  expect(await other.evaluate(async () => (await navigator.locks.query()).held.length)).toBe(1);
+  expect(await states(other)).toEqual(['running']);
+});
+
 test('a render whose engine dies starts again and finishes', async ({ page }) => {
   await page.addInitScript(() => {
     const { postMessage } = Worker.prototype;
