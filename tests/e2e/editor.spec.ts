@@ -121,6 +121,17 @@ test("the preview steps back to a selected triangle's handles, only while they a
   await expect(button(page, 'Undo')).toBeDisabled();
 });
 
+test("the selected transform's chip stays wholly in view", async ({ page }) => {
+  const fractal = named('Many');
+  const [layer] = fractal.layers;
+  layer.transforms = Array.from({ length: 8 }, (_, index) => ({ ...layer.transforms[0], id: `t${index}` }));
+  await openInEditor(page, fractal);
+  await openTab(page, 'Transforms');
+  await choose(page, /^Transform 2/);
+  await expect(preview(page)).toHaveAttribute('aria-busy', 'false');
+  await expect(page.getByRole('radio', { name: /^Transform 2/ })).toBeInViewport({ ratio: 0.99 });
+});
+
 test('pinching, twisting, panning and the wheel move the camera, each in one step', async ({ page }) => {
   await openInEditor(page, named('View'));
   await choose(page, 'View');

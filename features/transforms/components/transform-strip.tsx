@@ -47,9 +47,9 @@ export function TransformStrip({ children }: { children?: ReactNode }) {
   }, [selectedId, animated]);
 
   const onPlaced = useCallback((id: string, { x }: LayoutRectangle) => {
-    const isNew = !seen.current.places.has(id);
     seen.current.places.set(id, x);
-    if (isNew && id === seen.current.selectedId) scroller.current?.scrollTo({ x: x - PEEK, animated: false });
+    // The chip that was selected before gets narrower, which moves this one.
+    if (id === seen.current.selectedId) scroller.current?.scrollTo({ x: x - PEEK, animated: false });
   }, []);
 
   return (
