@@ -10,8 +10,8 @@ import { allLeaves, sceneOf } from './scene';
 import { binsOf, filtersOf, toneOf, wholeStrip, type Strip } from './strip';
 
 const MEGABYTE = 2 ** 20;
-/** Measured: a worker's inbox, working memory and garbage, and the hits in transit. */
-const WORKER_BYTES = 20 * MEGABYTE;
+/** Measured: a worker's inbox, working memory and garbage, of which more piles up over several strips. */
+const WORKER_BYTES = { oneStrip: 20 * MEGABYTE, severalStrips: 32 * MEGABYTE };
 const TRANSIT_BYTES = 16 * TEAM_SLICE_SAMPLES;
 const LEAST_HISTOGRAM_SHARE = 0.3;
 
@@ -23,11 +23,14 @@ export function planStrips(
   binBytes = BIN_BYTES,
 ): Strip[] {
   const whole = wholeStrip({ width, height }, filtersOf(fractal.render));
-  const room = Math.max(budget - workers * WORKER_BYTES - TRANSIT_BYTES, budget * LEAST_HISTOGRAM_SHARE);
   const binRowBytes = binsOf(whole).width * binBytes;
   const rowBytes = binRowBytes * whole.filters.supersample + 4 * width * countSheets(sceneOf(fractal));
-  const mostRows = Math.max(16, Math.floor((room - 2 * gutterOf(whole.filters) * binRowBytes) / rowBytes));
-  const rows = Math.ceil(height / Math.ceil(height / mostRows));
+  const mostRows = (workerBytes: number): number => {
+    const room = Math.max(budget - workers * workerBytes - TRANSIT_BYTES, budget * LEAST_HISTOGRAM_SHARE);
+    return Math.max(16, Math.floor((room - 2 * gutterOf(whole.filters) * binRowBytes) / rowBytes));
+  };
+  if (mostRows(WORKER_BYTES.oneStrip) >= height) return [whole];
+  const rows = Math.ceil(height / Math.ceil(height / mostRows(WORKER_BYTES.severalStrips)));
   return Array.from({ length: Math.ceil(height / rows) }, (_, index) => ({
     ...whole,
     top: index * rows,
