@@ -4,7 +4,7 @@ import { join } from 'node:path';
 const LICENCE_FILE = /^(licen[cs]e|copying|notice)/i;
 /** The packages of package.json that only build or check the app. */
 const TOOLS =
-  /^(@types\/|@axe-core\/|@playwright\/|@testing-library\/|eslint|jest|prettier|(acorn|binaryen|esbuild|fast-check|globals|pngjs|react-test-renderer|sirv|typescript)$)/;
+  /^(@types\/|@axe-core\/|@playwright\/|@testing-library\/|@react-native\/jest|eslint|jest|prettier|(acorn|binaryen|esbuild|fast-check|globals|pngjs|react-test-renderer|sirv|typescript)$)/;
 
 /** Where Node finds `name` from the package at `from`, as a key of the lock file. */
 function locate(locked, from, name) {
