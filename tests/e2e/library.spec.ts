@@ -66,6 +66,8 @@ test.describe('in the dark theme', () => {
     await rename(page, 'Ember coil copy', '  ');
     await expect(page.getByText('Type a name.')).toBeVisible();
     await page.getByRole('textbox', { name: 'Name' }).click();
+    // The field selects its text a moment after it gets the focus, which would take a key typed sooner with it.
+    await page.waitForFunction(() => document.activeElement.selectionStart < document.activeElement.selectionEnd);
     await page.keyboard.type('<b>Frost</b> ');
     await page.keyboard.press('Enter');
     await expect.poll(() => savedNames(page)).toEqual(['<b>Frost</b>', 'Ember coil', 'Wreath']);
