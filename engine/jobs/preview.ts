@@ -32,6 +32,7 @@ export function previewJobs({
       takeOver(request.view, async (session, replaced) => {
         if (replaced.signal.aborted || signal.aborted) return;
         signal.addEventListener('abort', () => replaced.abort());
+        if (!request.draft) keeper.retireIfWorn();
         await keeper.use(async (pool) => {
           if (session.view?.pool !== pool) session.view = new View(pool, platform.carriesBytes);
           const { view } = session;

@@ -4,6 +4,12 @@ import type { KernelCode } from '../machine';
 import type { Platform } from '../platform';
 import { Pool } from './pool';
 
+/**
+ * A worker's own heap is so small that Chromium hardly ever collects it, and so the copies of its messages pile up, at
+ * a few kilobytes a call. New workers start clean.
+ */
+export const CALLS_IN_A_WORKERS_LIFE = 10_000;
+
 /** Starts workers when they are first needed, and replaces them once they are dead or retired. */
 export class PoolKeeper {
   threads: number;
@@ -45,6 +51,11 @@ export class PoolKeeper {
     const pool = this.current;
     this.current = undefined;
     if (pool) this.endIfUnused(pool);
+  }
+
+  /** For a moment when a short wait, and losing the previews' histograms, will not be felt. */
+  retireIfWorn(): void {
+    if (this.current?.workers.some(({ calls }) => calls >= CALLS_IN_A_WORKERS_LIFE)) this.retire();
   }
 
   private endIfUnused(pool: Pool): void {

@@ -65,6 +65,7 @@ export class PoolRenderer implements Renderer {
     isSolo: boolean,
     work: (pool: Pool, workers: PooledWorker[]) => Promise<Result>,
   ): Promise<Result> {
+    this.keeper.retireIfWorn();
     return this.keeper.use((pool) => {
       const roster = rosters.get(pool) ?? new Roster(pool);
       rosters.set(pool, roster);

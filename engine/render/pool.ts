@@ -13,6 +13,7 @@ const MAX_SPARE_BUFFERS = 128;
 export class PooledWorker {
   private readonly waiting: (() => void)[][] = Object.values(PRIORITY).map(() => []);
   private inFlight = 0;
+  calls = 0;
 
   constructor(
     private readonly connection: Connection<WorkerMethods>,
@@ -25,6 +26,7 @@ export class PooledWorker {
     method: Name,
     request: WorkerMethods[Name]['request'],
   ): Promise<WorkerMethods[Name]['result']> {
+    this.calls++;
     await this.ready;
     await new Promise<void>((start) => {
       this.waiting[priority].push(start);

@@ -1,9 +1,10 @@
 import { BLENDED } from '@/engine/protocol';
+import { CALLS_IN_A_WORKERS_LIFE } from '@/engine/render/pool-keeper';
 import { PNG } from 'pngjs';
 import { engineForTests, meanDifference, never, withRender } from '../support/engine';
 import { fractalOf, swirlLayer } from '../support/flames';
 
-const { engine, renderer } = engineForTests();
+const { engine, renderer, context } = engineForTests();
 const phone = engineForTests({ carriesBytes: false });
 
 const [lower, upper] = [swirlLayer(), swirlLayer({ blend: 'add', placement: [-1, 0, 0, 0, 1, 0] })];
@@ -63,6 +64,16 @@ test('a layer that was hidden is sent again with the samples that it had', async
   await preview({ fractal: { ...fractal, layers: [lower, { ...upper, visible: false }] } });
   const frames = await preview();
   expect([frames.length, keysOf(frames)]).toEqual([1, [upper.id]]);
+});
+
+test('worn workers are replaced once the finger rests, and every layer is drawn again', async () => {
+  await preview();
+  const worn = context.keeper.start();
+  worn.workers[0].calls = CALLS_IN_A_WORKERS_LIFE;
+  await preview({ draft: true });
+  expect(worn.isEnded).toBe(false);
+  expect(keysOf(await preview())).toEqual([lower.id, upper.id]);
+  expect(worn.isEnded).toBe(true);
 });
 
 test('of a burst of requests, the last is drawn and those waiting are dropped', async () => {
